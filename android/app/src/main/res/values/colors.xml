@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0f172a</color>
+    <color name="accent">#60a5fa</color>
+</resources>

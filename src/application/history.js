@@ -1,0 +1,124 @@
+import {
+  EXPOSURE_YEAR_SEC,
+  compareWithAllowance,
+  hasRecord,
+  highestDoseFirst,
+} from '../domain/dose';
+import { CHILD_UNIT, periodAt, periodsIn } from '../domain/periods';
+import { toSec } from '../domain/time';
+import {
+  deleteRange,
+  deleteReading,
+  forEachReadingPage,
+  recordedRange,
+} from '../storage/readings';
+import { withTotals } from '../storage/totals';
+
+const HIGHEST_DAY_COUNT = 5;
+
+export function createHistory({ doseRecord, locations, settings, clock, log }) {
+  const totalled = async periods =>
+    withTotals(await doseRecord.open(), periods);
+
+  async function readToday() {
+    const [today] = await totalled([
+      periodAt('day', toSec(clock.nowMs()), clock.zone()),
+    ]);
+    return today;
+  }
+
+  async function readYears() {
+    const zone = clock.zone();
+    const recorded = await recordedRange(await doseRecord.open());
+    if (recorded === null) {
+      return { zone, period: null, children: [] };
+    }
+    const [period, ...children] = await totalled([
+      recorded,
+      ...periodsIn('year', recorded, zone),
+    ]);
+    return { zone, period, children };
+  }
+
+  /** The year, month or day around a moment, with the periods that it is made of. */
+  async function readPeriod(unit, atSec) {
+    const zone = clock.zone();
+    const whole = periodAt(unit, atSec, zone);
+    const [period, ...children] = await totalled([
+      whole,
+      ...periodsIn(CHILD_UNIT[unit], whole, zone),
+    ]);
+    return { zone, period, children };
+  }
+
+  async function readHour(atSec) {
+    const zone = clock.zone();
+    const [period] = await totalled([periodAt('hour', atSec, zone)]);
+    const readings = [];
+    await forEachReadingPage(await doseRecord.open(), period, async page => {
+      const places = await locations.readPlaces(page.map(({ id }) => id));
+      readings.push(
+        ...page.map(reading => ({
+          ...reading,
+          place: places.get(reading.id) ?? null,
+        })),
+      );
+    });
+    return { zone, period, readings };
+  }
+
+  async function readExposureYear() {
+    const zone = clock.zone();
+    const nowSec = toSec(clock.nowMs());
+    const startSec = nowSec - EXPOSURE_YEAR_SEC;
+    // Readings lie in the future after the clock was set back. They still count.
+    const range = {
+      startSec,
+      endSec: Math.max(nowSec + 1, await doseRecord.readEndSec()),
+    };
+    const [firstDay, ...laterDays] = periodsIn('day', range, zone);
+    const [year, ...days] = await totalled([
+      range,
+      { ...firstDay, startSec },
+      ...laterDays,
+    ]);
+    return {
+      zone,
+      ...year,
+      ...compareWithAllowance(
+        year.doseNSvHSec,
+        settings.state.get().annualAllowanceMSv,
+      ),
+      highestDays: days
+        .filter(hasRecord)
+        .sort(highestDoseFirst)
+        .slice(0, HIGHEST_DAY_COUNT),
+    };
+  }
+
+  // Locations go first: a crash in between must not leave one without its reading.
+  const removeReading = reading =>
+    doseRecord.change(async db => {
+      await locations.deleteForReading(reading.id);
+      await deleteReading(db, reading);
+    });
+
+  async function removeDay(day) {
+    await doseRecord.change(async db => {
+      await locations.deleteForRange(day);
+      await deleteRange(db, day);
+    });
+    await log.guard('upkeep-failed', doseRecord.checkSize);
+  }
+
+  return {
+    changes: doseRecord.changes,
+    readToday,
+    readYears,
+    readPeriod,
+    readHour,
+    readExposureYear,
+    removeReading,
+    removeDay,
+  };
+}

@@ -1,0 +1,134 @@
+import pLimit from 'p-limit';
+import { RETENTION_SEC } from '../domain/fix';
+import { toSec } from '../domain/time';
+import {
+  UnreadableLocationsError,
+  countPlaces,
+  deletePlaces,
+  deletePlacesAfter,
+  eraseLocationStore,
+  firstPlacedReadingId,
+  openLocationStore,
+  savePlace,
+  selectPlaces,
+} from '../storage/locationStore';
+import { lastReadingId, readingIdRuns } from '../storage/readings';
+import { createChanges, createStore } from './store';
+
+/** The stored locations. It never sees who the wearer is. */
+export function createLocations({
+  databases,
+  keychain,
+  random,
+  clock,
+  doseRecord,
+  settings,
+  log,
+}) {
+  // The fault is null, 'unavailable' (tried again later) or 'unreadable'.
+  const state = createStore({ fault: null, erasureCount: 0 });
+  const changes = createChanges();
+  const inTurn = pLimit(1);
+  let db = null;
+
+  async function withStore(work) {
+    const doseDb = await doseRecord.open();
+    try {
+      if (db === null) {
+        db = await openLocationStore({ databases, keychain, random });
+        await deletePlacesAfter(db, await lastReadingId(doseDb));
+      }
+      const result = await work(doseDb);
+      state.update({ fault: null });
+      return result;
+    } catch (error) {
+      log.note('locations-failed', error);
+      const isUnreadable = error instanceof UnreadableLocationsError;
+      state.update({ fault: isUnreadable ? 'unreadable' : 'unavailable' });
+      // The library's own error may quote a coordinate, so it goes no further.
+      throw isUnreadable
+        ? error
+        : new Error('The location store is unavailable');
+    }
+  }
+
+  // Null when nothing readable is stored. Only saving makes a file and a key.
+  const ifStored = work =>
+    inTurn(async () => {
+      try {
+        return db !== null || (await databases.hasLocations())
+          ? await withStore(work)
+          : null;
+      } catch (error) {
+        if (error instanceof UnreadableLocationsError) {
+          return null;
+        }
+        throw error;
+      }
+    });
+
+  async function deleteTakenIn(doseDb, range) {
+    const fromId = await firstPlacedReadingId(db);
+    for (const run of await readingIdRuns(doseDb, range, fromId)) {
+      await deletePlaces(db, run);
+      changes.announce();
+    }
+  }
+
+  /**
+   * A reading can wait long for the disk. If the wearer erases locations or
+   * changes precision meanwhile, its place is dropped.
+   */
+  function holdPlace(place) {
+    const { erasureCount } = state.get();
+    const { locationPrecision } = settings.state.get();
+    const isStillWanted = () =>
+      state.get().fault !== 'unreadable' &&
+      state.get().erasureCount === erasureCount &&
+      settings.state.get().locationPrecision === locationPrecision;
+
+    async function saveFor(readingId) {
+      if (place !== null && isStillWanted()) {
+        await withStore(() => savePlace(db, readingId, place));
+        changes.announce();
+      }
+    }
+    return readingId =>
+      log.guard('save-failed', () => inTurn(saveFor, readingId));
+  }
+
+  async function expire(doseDb) {
+    const keepSec = RETENTION_SEC[settings.state.get().locationRetention];
+    if (keepSec !== Infinity) {
+      await deleteTakenIn(doseDb, {
+        startSec: 0,
+        endSec: toSec(clock.nowMs()) - keepSec,
+      });
+    }
+  }
+
+  async function eraseAll() {
+    state.update({ erasureCount: state.get().erasureCount + 1 });
+    db?.close();
+    db = null;
+    await eraseLocationStore({ databases, keychain });
+    state.update({ fault: null });
+    changes.announce();
+  }
+
+  return {
+    state,
+    changes,
+    holdPlace,
+    count: async () => (await ifStored(() => countPlaces(db))) ?? 0,
+    // Readings are still shown and reported while their places cannot be read.
+    readPlaces: async readingIds =>
+      (await ifStored(() => selectPlaces(db, readingIds)).catch(() => null)) ??
+      new Map(),
+    deleteForReading: id =>
+      ifStored(() => deletePlaces(db, { firstId: id, lastId: id })),
+    deleteForRange: range => ifStored(doseDb => deleteTakenIn(doseDb, range)),
+    expire: () => ifStored(expire),
+    eraseAll: () => inTurn(eraseAll),
+  };
+}

@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { profileSchema, toProfileForm } from '../domain/profile';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+import { useStore } from './useStore';
+
+export function useProfileForm() {
+  const { profile, settings } = useServices();
+  const hasSavedSecret = useStore(profile.state, ({ identity }) =>
+    Boolean(identity?.relayAddress),
+  );
+  const savedValues = () =>
+    toProfileForm(profile.state.get().identity, settings.state.get());
+  const saving = useAction();
+  const { control, formState, handleSubmit, reset } = useForm({
+    defaultValues: savedValues(),
+    resolver: zodResolver(profileSchema({ hasSavedSecret })),
+  });
+
+  const save = handleSubmit(values =>
+    saving.run(async () => {
+      await profile.save(values);
+      reset(savedValues());
+    }),
+  );
+
+  return {
+    control,
+    save,
+    saving,
+    hasSavedSecret,
+    isDirty: formState.isDirty,
+    hasErrors: Object.keys(formState.errors).length > 0,
+  };
+}

@@ -1,0 +1,35 @@
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+
+function statusOf({ saving, isDirty, hasErrors }) {
+  if (hasErrors) {
+    return { text: 'Not saved. Check the marked fields.', tone: 'trouble' };
+  }
+  if (saving.hasFailed) {
+    return {
+      text: 'Could not save. Check that the phone has free space, and try again.',
+      tone: 'trouble',
+    };
+  }
+  return saving.isDone && !isDirty ? { text: 'Saved', tone: 'well' } : null;
+}
+
+export function SaveBar({ form, label, dirtyText }) {
+  const status =
+    statusOf(form) ??
+    (form.isDirty && dirtyText && { text: dirtyText, tone: 'caution' });
+  return (
+    <>
+      {status && (
+        <AppText variant="label" tone={status.tone} aria-live="polite">
+          {status.text}
+        </AppText>
+      )}
+      <Button
+        label={label}
+        disabled={form.saving.isRunning}
+        onPress={form.save}
+      />
+    </>
+  );
+}

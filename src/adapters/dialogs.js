@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+
+export const dialogs = {
+  confirm: ({ title, message, confirmLabel }) =>
+    new Promise(resolve => {
+      const decline = () => resolve(false);
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: 'Cancel', style: 'cancel', onPress: decline },
+          {
+            text: confirmLabel,
+            style: 'destructive',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: decline },
+      );
+    }),
+};

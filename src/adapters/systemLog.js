@@ -1,0 +1,1 @@
+export const writeLogLine = line => console.warn(`[Dosewarden] ${line}`);

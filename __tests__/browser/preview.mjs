@@ -6,10 +6,13 @@ export async function openPreview(page) {
   const phone = page.getByRole('main', { name: 'Phone' });
   const panel = page.getByRole('complementary');
 
-  const text = wanted => phone.getByText(wanted, { exact: true }).filter({ visible: true }).first();
+  const text = wanted =>
+    phone.getByText(wanted, { exact: true }).filter({ visible: true }).first();
   const see = wanted => expect(text(wanted)).toBeVisible();
-  const press = name => phone.getByRole('button', { name, exact: true }).first().click();
-  const type = (label, value) => phone.getByLabel(label, { exact: true }).fill(value);
+  const press = name =>
+    phone.getByRole('button', { name, exact: true }).first().click();
+  const type = (label, value) =>
+    phone.getByLabel(label, { exact: true }).fill(value);
 
   return {
     phone,
@@ -22,7 +25,12 @@ export async function openPreview(page) {
     setRate: rate => panel.getByLabel('Simulated rate').fill(rate),
     toggle: label => panel.getByLabel(label, { exact: true }).click(),
     async onboard(name = 'Sample Wearer') {
-      for (const step of ['Get started', 'Allow Bluetooth', 'Allow location', 'Allow notifications']) {
+      for (const step of [
+        'Get started',
+        'Allow Bluetooth',
+        'Allow location',
+        'Allow notifications',
+      ]) {
         await press(step);
       }
       await type('Name', name);
@@ -33,8 +41,12 @@ export async function openPreview(page) {
       await see('0.10 µSv/h');
     },
     async loadYear() {
-      await panel.getByRole('button', { name: 'Load a year of readings' }).click();
-      await expect(panel.getByRole('status')).toContainText('is loaded', { timeout: 120_000 });
+      await panel
+        .getByRole('button', { name: 'Load a year of readings' })
+        .click();
+      await expect(panel.getByRole('status')).toContainText('is loaded', {
+        timeout: 120_000,
+      });
     },
   };
 }

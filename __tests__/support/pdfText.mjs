@@ -1,0 +1,6 @@
+// Run as a process of its own, because Jest cannot load PDF.js.
+import { buffer } from 'node:stream/consumers';
+import { extractText } from 'unpdf';
+
+const { text } = await extractText(new Uint8Array(await buffer(process.stdin)));
+process.stdout.write(JSON.stringify(text));

@@ -33,11 +33,12 @@ afterEach(() => {
 });
 
 /** Does something, and lets everything that follows from it without a timer finish. */
-export const settled = work =>
-  act(async () => {
+export async function settled(work) {
+  await act(async () => {
     await work?.();
     await nextTask();
   });
+}
 
 /** A relay in memory. `answer` is a status, or a function that gives one. */
 function createMemoryRelay() {
@@ -102,10 +103,12 @@ export async function startRig({
         http: http ?? rig.relay.http,
         dialogs: { confirm: rig.confirm },
         assets: {
-          readReportFont: async () =>
-            new Uint8Array(
+          async readReportFont() {
+            events.push({ kind: 'font' });
+            return new Uint8Array(
               readFileSync('assets/fonts/PretendardJP-Regular.ttf'),
-            ),
+            );
+          },
         },
       };
       rig.services = createServices(rig.adapters);

@@ -38,10 +38,21 @@ export function createAlarm({ alerts, appState, clock, settings, recorder }) {
       recorder.recordAlarmEvent(endedEvent, { isOpen: false });
       savedEvent = null;
     } else if (alarm.event !== null && isWorthSaving(alarm.event, savedEvent)) {
-      recorder.recordAlarmEvent(alarm.event, { isOpen: true });
-      savedEvent = alarm.event;
+      saveOpenEvent();
     }
     state.update(toState(alarm));
+  }
+
+  function saveOpenEvent() {
+    recorder.recordAlarmEvent(alarm.event, { isOpen: true });
+    savedEvent = alarm.event;
+  }
+
+  function interrupt() {
+    alarm = interruptAlarm(alarm);
+    if (alarm.event !== savedEvent) {
+      saveOpenEvent();
+    }
   }
 
   function handleSample(sample) {
@@ -65,7 +76,7 @@ export function createAlarm({ alerts, appState, clock, settings, recorder }) {
   return {
     state,
     handleSample,
-    interrupt: () => advanceTo(interruptAlarm(alarm)),
+    interrupt,
     end: () => advanceTo(NO_ALARM, alarm.event),
     acknowledge() {
       alerts.silence();

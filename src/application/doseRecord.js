@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { DOSE_MIGRATIONS } from '../storage/doseMigrations';
 import { NewerDatabaseError, migrate, readVersion } from '../storage/migrate';
-import { recordedRange } from '../storage/readings';
+import { lastReadingId, recordedRange } from '../storage/readings';
 import { createChanges, createStore } from './store';
 
 const WARN_ABOVE_BYTES = 200_000_000;
@@ -21,6 +21,8 @@ export function createDoseRecord({ databases, log }) {
         await databases.deleteLocations();
       }
       await migrate(db, DOSE_MIGRATIONS);
+      // A damaged file can still tell its version; only a query shows it up.
+      await lastReadingId(db);
     } catch (error) {
       db.close();
       throw error;

@@ -1,5 +1,4 @@
 import { localTime, periodAt } from './periods';
-import { HOUR_SEC } from './time';
 
 const DATE_FORMAT = 'd LLL yyyy';
 const TITLE_FORMATS = {
@@ -27,13 +26,8 @@ export const formatTick = (period, zone) =>
 
 function formatHour(hour, zone) {
   const start = localTime(hour.startSec, zone);
-  const neighboursSec = [
-    hour.startSec - HOUR_SEC,
-    hour.startSec - 1,
-    hour.startSec + HOUR_SEC,
-  ];
-  const comesTwice = neighboursSec.some(
-    atSec => localTime(atSec, zone).hour === start.hour,
+  const comesTwice = [start, localTime(hour.endSec - 1, zone)].some(
+    time => time.getPossibleOffsets().length > 1,
   );
   return start.toFormat(comesTwice ? "HH:mm '(UTC'Z')'" : 'HH:mm');
 }

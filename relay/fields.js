@@ -15,7 +15,7 @@ const oneLine = maxCharacters =>
       `Use at most ${maxCharacters} characters.`,
     );
 
-export const userNameRule = oneLine(60).min(1, 'Enter your name.');
+export const userNameRule = oneLine(60).regex(/\S/, 'Enter your name.');
 
 export const affiliationRule = oneLine(80);
 

@@ -45,7 +45,8 @@ export function formatDuration(durationSec) {
   if (durationSec < 60) {
     return `${durationSec} s`;
   }
-  return durationSec < 3600
+  const hours = durationSec / 3600;
+  return hours < 1
     ? `${Math.floor(durationSec / 60)} min`
-    : `${(durationSec / 3600).toFixed(1)} h`;
+    : `${hours.toFixed(hours < 100 ? 1 : 0)} h`;
 }

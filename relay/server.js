@@ -103,6 +103,13 @@ export async function createRelay(
       .send({ error: ERROR_TEXTS[statusCode] ?? 'The request failed.' }),
   );
 
+  // A connection kept alive after its last answer would hold up a shutdown.
+  relay.addHook('onSend', async (request, reply) => {
+    if (!relay.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
+
   relay.get('/health', async () => ({ status: 'ok' }));
   relay.post('/reports', {
     onRequest: [requireSecret, relay.rateLimit()],

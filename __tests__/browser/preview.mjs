@@ -6,13 +6,16 @@ export async function openPreview(page) {
   const phone = page.getByRole('main', { name: 'Phone' });
   const panel = page.getByRole('complementary');
 
+  const inFront = page.locator(':visible:not([aria-hidden=true] *)');
   const text = wanted =>
-    phone.getByText(wanted, { exact: true }).filter({ visible: true }).first();
+    phone.getByText(wanted, { exact: true }).and(inFront).first();
   const see = wanted => expect(text(wanted)).toBeVisible();
   const press = name =>
     phone.getByRole('button', { name, exact: true }).first().click();
   const type = (label, value) =>
     phone.getByLabel(label, { exact: true }).fill(value);
+
+  const openTab = name => phone.getByRole('tab', { name }).click();
 
   return {
     phone,
@@ -21,7 +24,7 @@ export async function openPreview(page) {
     see,
     press,
     type,
-    openTab: name => phone.getByRole('tab', { name }).click(),
+    openTab,
     setRate: rate => panel.getByLabel('Simulated rate').fill(rate),
     toggle: label => panel.getByLabel(label, { exact: true }).click(),
     async onboard(name = 'Sample Wearer') {
@@ -39,6 +42,20 @@ export async function openPreview(page) {
     async connect() {
       await press(/AtomFast/);
       await see('0.10 µSv/h');
+    },
+    async saveSetting(label, value) {
+      await openTab('Settings');
+      await type(label, value);
+      await press('Save');
+      await see('Saved');
+    },
+    async openFirstHour(atEachLevel) {
+      await openTab('History');
+      for (const [level, unit] of ['year', 'month', 'day', 'hour'].entries()) {
+        await see(new RegExp(`^Dose by ${unit}`));
+        await atEachLevel?.(level);
+        await press(/measured/);
+      }
     },
     async loadYear() {
       await panel

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import fontUrl from '../../assets/fonts/PretendardJP-Regular.ttf?url';
@@ -64,6 +65,9 @@ if (services.profile.state.get().identity === null) {
     });
   });
 }
+
+// As on a phone, a tab that is not in front is taken off the screen.
+enableScreens();
 
 createRoot(document.getElementById('phone')).render(
   <>

@@ -1,7 +1,8 @@
 :root {
   color-scheme: dark;
   font:
-    14px/1.4 system-ui,
+    14px/1.4 Roboto,
+    system-ui,
     sans-serif;
 }
 

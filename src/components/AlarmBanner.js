@@ -37,7 +37,7 @@ export function AlarmBanner() {
           <AppText style={styles.detail}>
             {isOverRange
               ? 'Too high to measure. Move away.'
-              : `Over your allowance, up to ${formatPeak({ peakNSvH })}.`}
+              : `The rate reached ${formatPeak({ peakNSvH })}.`}
           </AppText>
         </View>
       </View>

@@ -47,6 +47,11 @@ export function Screen({ children, ...frame }) {
   );
 }
 
+/** Sets a short screen's content in the middle of the page. */
+export const Centred = ({ children }) => (
+  <View style={styles.centred}>{children}</View>
+);
+
 /** For lists that can grow long. The children stand above the first item. */
 export function ListScreen({ items, renderItem, children, ...frame }) {
   return (
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     gap: space.md,
   },
+  centred: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   listHeader: { gap: space.md },
   footer: {
     gap: space.sm,

@@ -1,16 +1,17 @@
 import { View } from 'react-native';
-import Svg, { Line, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { formatRate } from '../domain/numberText';
 import { TRAIL_MS, unbrokenRuns } from '../domain/trail';
 import { colors, tones } from '../theme';
 
 const WIDTH = 300;
 const HEIGHT = 64;
-const INSET = 2;
+const INSET = 4;
 const HEADROOM = 1.25;
 
 export function Sparkline({ trail, nowMs, levelUSvH }) {
   const rates = trail.map(point => point.rateUSvH);
+  const latest = trail.at(-1);
   const topUSvH = HEADROOM * Math.max(levelUSvH, ...rates);
   const x = atMs => (WIDTH - INSET) * (1 - (nowMs - atMs) / TRAIL_MS);
   const y = rateUSvH => (HEIGHT - INSET) * (1 - rateUSvH / topUSvH);
@@ -56,6 +57,14 @@ export function Sparkline({ trail, nowMs, levelUSvH }) {
             strokeLinejoin="round"
           />
         ))}
+        {latest && (
+          <Circle
+            cx={x(latest.atMs)}
+            cy={y(latest.rateUSvH)}
+            r={3}
+            fill={colors.accent}
+          />
+        )}
       </Svg>
     </View>
   );

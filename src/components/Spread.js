@@ -15,7 +15,9 @@ export function Fact({ label, value }) {
   return (
     <Spread accessible>
       <AppText>{label}</AppText>
-      <AppText variant="strong">{value}</AppText>
+      <AppText variant="strong" style={styles.value}>
+        {value}
+      </AppText>
     </Spread>
   );
 }
@@ -29,4 +31,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
+  value: { maxWidth: '100%' },
 });

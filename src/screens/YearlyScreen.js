@@ -4,7 +4,7 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { DoseTotal } from '../components/DoseTotal';
-import { Message } from '../components/Message';
+import { NoReadings } from '../components/NoReadings';
 import { Pending } from '../components/Pending';
 import { ProgressBar } from '../components/ProgressBar';
 import { Screen } from '../components/Screen';
@@ -32,10 +32,10 @@ function verdictOn(year) {
 function Exposure({ year }) {
   if (!hasRecord(year)) {
     return (
-      <Message icon={Gauge} title="No readings in the last 365 days">
+      <NoReadings icon={Gauge} title="No readings in the last 365 days">
         Connect a detector to see your dose against your allowance of{' '}
         {year.allowanceMSv} mSv.
-      </Message>
+      </NoReadings>
     );
   }
   const verdict = verdictOn(year);
@@ -46,7 +46,7 @@ function Exposure({ year }) {
           <AppText variant="cardTitle">Last 365 days</AppText>
           <Badge {...verdict} />
         </Spread>
-        <DoseTotal totals={year} text={formatYearDose(year)} />
+        <DoseTotal totals={year} format={formatYearDose} />
         <ProgressBar
           label="Allowance used"
           valuePct={year.usedPct}
@@ -70,7 +70,9 @@ function Exposure({ year }) {
               label={formatPeriod(day, year.zone)}
               value={formatDose(day)}
             />
-            <AppText variant="caption">{formatCoverage(day)}</AppText>
+            {day.readingCount > 0 && (
+              <AppText variant="caption">{formatCoverage(day)}</AppText>
+            )}
           </View>
         ))}
       </Card>

@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useCallback } from 'react';
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
+import { NoReadings } from '../../components/NoReadings';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { hasRecord } from '../../domain/dose';
@@ -43,7 +43,7 @@ export function PeriodScreen({ navigation, route }) {
   if (period === null || !hasRecord(period)) {
     return (
       <Screen title={title} onBack={onBack}>
-        <Message
+        <NoReadings
           icon={ChartColumn}
           title={
             unit

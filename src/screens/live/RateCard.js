@@ -10,6 +10,12 @@ import { useServices } from '../../hooks/useServices';
 import { useStore, useStoreWhileFocused } from '../../hooks/useStore';
 import { colors } from '../../theme';
 
+const ONE_LINE = {
+  variant: 'rate',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
+
 function badgeFor(sample, isAlarmActive) {
   if (isAlarmActive) {
     return { label: 'Alarm', tone: 'trouble' };
@@ -23,19 +29,18 @@ function Rate({ sample, isConnecting }) {
   if (sample === null || sample.isOverRange) {
     const waiting = isConnecting ? 'Connecting…' : 'No data';
     return (
-      <AppText variant="rate" style={styles.words}>
+      <AppText {...ONE_LINE} style={styles.words}>
         {sample ? 'Over range' : waiting}
       </AppText>
     );
   }
   return (
-    <>
+    <AppText {...ONE_LINE} style={sample.rateUSvH >= 100 && styles.manyDigits}>
       {formatRateNumber(sample.rateUSvH)}
       <AppText variant="rate" style={styles.unit}>
-        {' '}
-        µSv/h
+        {' µSv/h'}
       </AppText>
-    </>
+    </AppText>
   );
 }
 
@@ -59,9 +64,7 @@ export function RateCard() {
         <Badge {...badgeFor(sample, isAlarmActive)} />
       </Spread>
       <View style={styles.rate}>
-        <AppText variant="rate" numberOfLines={1} adjustsFontSizeToFit>
-          <Rate sample={sample} isConnecting={isConnecting} />
-        </AppText>
+        <Rate sample={sample} isConnecting={isConnecting} />
       </View>
       <View>
         <Fact

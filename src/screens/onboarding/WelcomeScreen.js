@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Logo } from '../../components/Logo';
 import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
+import { Centred, Screen } from '../../components/Screen';
 
 export const WelcomeScreen = ({ navigation }) => (
   <Screen
@@ -15,15 +15,17 @@ export const WelcomeScreen = ({ navigation }) => (
       />
     }
   >
-    <Message icon={Logo} title="Know your dose, all shift long">
-      See the live dose rate, get an alarm when it would pass your yearly
-      allowance, and keep a record of every reading.
-    </Message>
-    <Card title="What you need">
-      <AppText>
-        A KB Radar Atom Fast, Atom Swift or Atom Tag detector. There is no
-        account to make.
-      </AppText>
-    </Card>
+    <Centred>
+      <Message icon={Logo} title="Know your dose">
+        See the live dose rate, get an alarm when it would pass your yearly
+        allowance, and keep a record of every reading.
+      </Message>
+      <Card title="What you need">
+        <AppText>
+          A KB Radar Atom Fast, Atom Swift or Atom Tag detector. There is no
+          account to make.
+        </AppText>
+      </Card>
+    </Centred>
   </Screen>
 );

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LocationPromise } from '../../components/LocationPromise';
 import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
+import { Centred, Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
@@ -34,19 +34,21 @@ export function BluetoothScreen({ navigation }) {
         />
       }
     >
-      <Message icon={Bluetooth} title="Reach your detector">
-        Dosewarden uses Bluetooth to find your detector and receive its
-        readings, also while the phone is locked.
-      </Message>
-      {access.bluetoothNeedsLocation() && (
-        <>
-          <AppText>
-            This version of Android asks for that as location. The next step
-            decides whether any is stored.
-          </AppText>
-          <LocationPromise />
-        </>
-      )}
+      <Centred>
+        <Message icon={Bluetooth} title="Reach your detector">
+          Dosewarden uses Bluetooth to find your detector and receive its
+          readings, also while the phone is locked.
+        </Message>
+        {access.bluetoothNeedsLocation() && (
+          <>
+            <AppText>
+              This version of Android asks for that as location. The next step
+              decides whether any is stored.
+            </AppText>
+            <LocationPromise />
+          </>
+        )}
+      </Centred>
     </Screen>
   );
 }
@@ -86,10 +88,12 @@ export function LocationScreen({ navigation }) {
         </>
       }
     >
-      <Message icon={MapPin} title="Add a place to each reading">
-        Everything else works without it.
-      </Message>
-      <LocationPromise />
+      <Centred>
+        <Message icon={MapPin} title="Add a place to each reading">
+          Everything else works without it.
+        </Message>
+        <LocationPromise />
+      </Centred>
     </Screen>
   );
 }
@@ -106,9 +110,11 @@ export const NotificationsScreen = ({ navigation }) => (
       />
     }
   >
-    <Message icon={Bell} title="Hear it from your pocket">
-      Notifications bring you alarms while the phone is locked, and tell you if
-      monitoring ever stops.
-    </Message>
+    <Centred>
+      <Message icon={Bell} title="Hear it from your pocket">
+        Notifications bring you alarms while the phone is locked, and tell you
+        if monitoring ever stops.
+      </Message>
+    </Centred>
   </Screen>
 );

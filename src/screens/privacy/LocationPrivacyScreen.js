@@ -92,13 +92,13 @@ export function LocationPrivacyScreen({ navigation }) {
           </View>
         ))}
       </Card>
-      <PrecisionCard run={action.run} />
-      <RetentionCard run={action.run} />
-      <ConsentCard run={action.run} />
       <Card title="Stored locations">
         <StoredCount />
         <Button kind="danger" label="Erase all locations" onPress={erase} />
       </Card>
+      <PrecisionCard run={action.run} />
+      <RetentionCard run={action.run} />
+      <ConsentCard run={action.run} />
     </Screen>
   );
 }

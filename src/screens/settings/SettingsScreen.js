@@ -35,9 +35,7 @@ export function SettingsScreen({ navigation }) {
       </Card>
       <LinkRow onPress={() => navigation.navigate('LocationPrivacy')}>
         <AppText variant="strong">Location privacy</AppText>
-        <AppText variant="caption">
-          What is kept, for how long, and erasing it
-        </AppText>
+        <AppText variant="caption">What is kept, and for how long</AppText>
       </LinkRow>
       <Card title="Alarm">
         <AllowanceField control={control} />

@@ -78,14 +78,12 @@ describe('5. Storage with location', () => {
     await rig.pass(60);
     expect(screen.getByText('6 readings · 1 min measured')).toBeVisible();
     expect(rig.places()).toEqual(
-      rig
-        .column('id')
-        .map(id => ({
-          reading_id: id,
-          lat_microdeg: 52_516_275,
-          lon_microdeg: 13_377_704,
-          accuracy_m: 8,
-        })),
+      rig.column('id').map(id => ({
+        reading_id: id,
+        lat_microdeg: 52_516_275,
+        lon_microdeg: 13_377_704,
+        accuracy_m: 8,
+      })),
     );
   });
 

@@ -129,6 +129,20 @@ describe('expiry', () => {
     expect(placedIds(rig)).toEqual([1, 3]);
   });
 
+  it.each(['2001-01-01T00:00:00Z', '2040-01-01T00:00:00Z'])(
+    'is not held up by a reading misdated %s',
+    async misdated => {
+      const rig = await startRig();
+      await keepFor(rig, 'month');
+      await rig.store({ at: '2026-09-01T10:00:00Z' });
+      for (const at of [misdated, '2026-10-01T10:00:00Z']) {
+        await rig.store({ at, place: PLACE });
+      }
+      await rig.launch();
+      expect(placedIds(rig)).not.toContain(3);
+    },
+  );
+
   it('goes on during a shift in a pocket', async () => {
     const rig = await startMonitoring({ world: { fix: null } });
     await keepFor(rig, 'month');

@@ -76,14 +76,14 @@ describe('the CSV', () => {
 });
 
 it('lets an alarm in between two pages, with timers frozen', async () => {
-  const beforeQuery = jest.fn();
+  const roundTrip = jest.fn();
   const rig = await startMonitoring({
     profile: REPORTING,
-    beforeQuery,
+    roundTrip,
     world: { areTimersFrozen: true },
   });
   await loadThreeDays(rig);
-  beforeQuery.mockImplementation(nextTask);
+  roundTrip.mockImplementation(nextTask);
   const pagesAtSound = [];
   let pageCount = 0;
   jest

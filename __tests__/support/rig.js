@@ -69,7 +69,7 @@ export async function startRig({
   world = {},
   profile = {},
   http,
-  beforeQuery,
+  roundTrip,
 } = {}) {
   const SQL = await loadingSql;
   jest.useFakeTimers({
@@ -80,7 +80,7 @@ export async function startRig({
   const events = [];
   const phone = createPhone({
     SQL,
-    beforeQuery,
+    roundTrip,
     onEvent: event => events.push({ ...event, atMs: Date.now() }),
   });
   phone.world.update(world);

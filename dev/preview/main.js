@@ -32,7 +32,7 @@ const phone = createPhone({
   onWrite,
   keyValues: storedMap('profile'),
   keychainItems: storedMap('keychain'),
-  beforeQuery: nextTask,
+  roundTrip: nextTask,
   onEvent: recordIn(signals),
 });
 phone.world.update({

@@ -32,9 +32,9 @@ export const fileSizeBytes = engine =>
 /**
  * Real SQLite (sql.js) over `files`, a map of name to `{ engine, key }`. It cannot
  * encrypt, so it only refuses a wrong key, at the first query, as SQLCipher does.
- * `beforeQuery` stands for the round trip to SQLite's own thread.
+ * `roundTrip` stands for the round trip to SQLite's own thread.
  */
-export function createDatabases({ SQL, files, world, beforeQuery, onWrite }) {
+export function createDatabases({ SQL, files, world, roundTrip, onWrite }) {
   function open(name, key) {
     if (!files.has(name)) {
       files.set(name, { engine: new SQL.Database(), key });
@@ -73,7 +73,7 @@ export function createDatabases({ SQL, files, world, beforeQuery, onWrite }) {
     async function answer(work) {
       await (world.get().isDatabaseHung
         ? new Promise(() => {})
-        : beforeQuery?.());
+        : roundTrip?.());
       return work();
     }
 

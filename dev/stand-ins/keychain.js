@@ -1,7 +1,8 @@
-export function createKeychain(world, items) {
+export function createKeychain(world, items, roundTrip) {
   const unlocked =
     work =>
     async (...args) => {
+      await roundTrip?.();
       if (world.get().isKeychainLocked) {
         throw new Error(`User interaction is not allowed: ${args.join(', ')}`);
       }

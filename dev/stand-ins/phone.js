@@ -50,7 +50,7 @@ export function createPhone({
   files = new Map(),
   keyValues = new Map(),
   keychainItems = new Map(),
-  beforeQuery,
+  roundTrip,
   onWrite,
   onEvent: record,
 }) {
@@ -79,10 +79,10 @@ export function createPhone({
         isVisible: () => world.get().isAppVisible,
         subscribe: listener => watch('isAppVisible', listener),
       },
-      databases: createDatabases({ SQL, files, world, beforeQuery, onWrite }),
+      databases: createDatabases({ SQL, files, world, roundTrip, onWrite }),
       detector: createDetector(world, process, record),
       gps: createGps(world, process, clock),
-      keychain: createKeychain(world, keychainItems),
+      keychain: createKeychain(world, keychainItems, roundTrip),
       keyValue: {
         read: async key => keyValues.get(key) ?? null,
         async write(key, text) {

@@ -12,7 +12,11 @@ import {
   savePlace,
   selectPlaces,
 } from '../storage/locationStore';
-import { lastReadingId, readingIdRuns } from '../storage/readings';
+import {
+  lastReadingId,
+  readingIdRuns,
+  searchStartSec,
+} from '../storage/readings';
 import { createChanges, createStore } from './store';
 
 /** The stored locations. It never sees who the wearer is. */
@@ -67,9 +71,8 @@ export function createLocations({
       }
     });
 
-  async function deleteTakenIn(doseDb, range) {
-    const fromId = await firstPlacedReadingId(db);
-    for (const run of await readingIdRuns(doseDb, range, fromId)) {
+  async function deleteRuns(runs) {
+    for (const run of runs) {
       await deletePlaces(db, run);
       changes.announce();
     }
@@ -99,11 +102,13 @@ export function createLocations({
 
   async function expire(doseDb) {
     const keepSec = RETENTION_SEC[settings.state.get().locationRetention];
-    if (keepSec !== Infinity) {
-      await deleteTakenIn(doseDb, {
-        startSec: 0,
-        endSec: toSec(clock.nowMs()) - keepSec,
-      });
+    const fromId = await firstPlacedReadingId(db);
+    if (keepSec !== Infinity && fromId !== null) {
+      const endSec = toSec(clock.nowMs()) - keepSec;
+      const startSec = await searchStartSec(doseDb, fromId, endSec);
+      await deleteRuns(
+        await readingIdRuns(doseDb, { startSec, endSec }, fromId),
+      );
     }
   }
 
@@ -126,8 +131,9 @@ export function createLocations({
       (await ifStored(() => selectPlaces(db, readingIds)).catch(() => null)) ??
       new Map(),
     deleteForReading: id =>
-      ifStored(() => deletePlaces(db, { firstId: id, lastId: id })),
-    deleteForRange: range => ifStored(doseDb => deleteTakenIn(doseDb, range)),
+      ifStored(() => deleteRuns([{ firstId: id, lastId: id }])),
+    deleteForRange: range =>
+      ifStored(async doseDb => deleteRuns(await readingIdRuns(doseDb, range))),
     expire: () => ifStored(expire),
     eraseAll: () => inTurn(eraseAll),
   };

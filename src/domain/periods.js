@@ -1,7 +1,7 @@
 // A period is `{ unit, startSec, endSec }`, the end left out. Every function
 // takes the zone by name: on Hermes, Date keeps the old zone after a change.
 import { DateTime } from 'luxon';
-import { QUARTER_HOUR_SEC } from './time';
+import { DAY_SEC, QUARTER_HOUR_SEC } from './time';
 
 export const CHILD_UNIT = { year: 'month', month: 'day', day: 'hour' };
 
@@ -27,6 +27,19 @@ function calendarPeriods(unit, range, zone) {
   return periods;
 }
 
+// Asking for a zone's offset is slow, and only a week with a clock change needs
+// it for each day.
+function daysOfWeek(week, zone) {
+  if (week.endSec - week.startSec !== 7 * DAY_SEC) {
+    return calendarPeriods('day', week, zone);
+  }
+  return Array.from({ length: 7 }, (_, index) => ({
+    unit: 'day',
+    startSec: week.startSec + index * DAY_SEC,
+    endSec: week.startSec + (index + 1) * DAY_SEC,
+  }));
+}
+
 // Clocks change by half an hour on Lord Howe and at 02:45 on the Chathams, so
 // hours are put together from quarters and not counted off.
 function hoursOfDay(day, zone) {
@@ -49,14 +62,20 @@ function hoursOfDay(day, zone) {
 
 /** The whole years, months, weeks, days or hours that a range touches. */
 export function periodsIn(unit, range, zone) {
-  if (unit !== 'hour') {
-    return calendarPeriods(unit, range, zone);
+  const isTouched = period =>
+    period.endSec > range.startSec && period.startSec < range.endSec;
+  switch (unit) {
+    case 'day':
+      return calendarPeriods('week', range, zone)
+        .flatMap(week => daysOfWeek(week, zone))
+        .filter(isTouched);
+    case 'hour':
+      return calendarPeriods('day', range, zone)
+        .flatMap(day => hoursOfDay(day, zone))
+        .filter(isTouched);
+    default:
+      return calendarPeriods(unit, range, zone);
   }
-  return calendarPeriods('day', range, zone)
-    .flatMap(day => hoursOfDay(day, zone))
-    .filter(
-      hour => hour.endSec > range.startSec && hour.startSec < range.endSec,
-    );
 }
 
 export const periodAt = (unit, atSec, zone) =>

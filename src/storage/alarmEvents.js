@@ -47,17 +47,15 @@ export async function countAlarmEvents(db, { startSec, endSec }) {
   return count;
 }
 
-/** For each range, whether the detector was over range at some time in it. */
+/** The indexes of the ranges in which the detector was over range at some time. */
 export async function findOverRange(db, ranges) {
   const rows = await db.query(
-    `SELECT EXISTS (
+    `SELECT key FROM json_each(?) WHERE EXISTS (
        SELECT 1 FROM alarm_events INDEXED BY alarm_events_over_range
-       WHERE is_over_range AND last_at_sec >= value ->> 0 AND started_at_sec < value ->> 1
-     ) AS found
-     FROM json_each(?) ORDER BY key`,
+       WHERE is_over_range AND last_at_sec >= value ->> 0 AND started_at_sec < value ->> 1)`,
     [JSON.stringify(ranges.map(range => [range.startSec, range.endSec]))],
   );
-  return rows.map(row => row.found === 1);
+  return new Set(rows.map(row => row.key));
 }
 
 export const linkEventsStatement = reading => [

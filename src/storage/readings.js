@@ -63,7 +63,7 @@ export async function forEachReadingPage(db, range, onPage) {
 }
 
 // After the clock was set back, the ids of a range are more than one run.
-export const readingIdRuns = (db, { startSec, endSec }, fromId) =>
+export const readingIdRuns = (db, { startSec, endSec }, fromId = 0) =>
   db.query(
     `SELECT min(id) AS firstId, max(id) AS lastId
      FROM (SELECT id, id - row_number() OVER (ORDER BY id) AS run
@@ -72,6 +72,22 @@ export const readingIdRuns = (db, { startSec, endSec }, fromId) =>
      GROUP BY run`,
     [startSec, endSec, fromId],
   );
+
+/**
+ * Where to start looking for the readings from `fromId` on that were taken before
+ * `endSec`, without going through all the older ones.
+ */
+export async function searchStartSec(db, fromId, endSec) {
+  const [{ startSec }] = await db.query(
+    `SELECT min(
+       (SELECT taken_at_sec FROM readings WHERE id = ?1),
+       (SELECT taken_at_sec FROM readings INDEXED BY readings_by_time
+        WHERE taken_at_sec < ?2 AND id < ?1 ORDER BY taken_at_sec DESC LIMIT 1)
+     ) AS startSec`,
+    [fromId, endSec],
+  );
+  return startSec ?? 0;
+}
 
 /** From the first reading or over-range alarm to the last; null if there is none. */
 export async function recordedRange(db) {

@@ -3,7 +3,6 @@ import {
   SINGLE_READINGS,
   splitIntoBlocks,
 } from '../domain/blocks';
-import { NO_TOTALS } from '../domain/dose';
 import { ceilTo, floorTo } from '../domain/time';
 import { findOverRange } from './alarmEvents';
 
@@ -14,8 +13,8 @@ const READINGS_AS_TOTALS = `(
   FROM readings)`;
 
 const SUMS = `
-  sum(measured_sec) AS measuredSec, sum(dose_nsv_h_sec) AS doseNSvHSec,
-  max(peak_nsv_h) AS peakNSvH, sum(reading_count) AS readingCount`;
+  sum(measured_sec) AS measured_sec, sum(dose_nsv_h_sec) AS dose_nsv_h_sec,
+  max(peak_nsv_h) AS peak_nsv_h, sum(reading_count) AS reading_count`;
 
 /** Statements that work out anew every block that a changed range touches. */
 export function retotalStatements(range) {
@@ -43,34 +42,34 @@ export function retotalStatements(range) {
   });
 }
 
-const rowsOfPieces = source => `
-  SELECT range_index, measured_sec, dose_nsv_h_sec, peak_nsv_h, reading_count
-  FROM pieces CROSS JOIN ${source} AS part
-  WHERE part.length_sec = pieces.length_sec
-    AND part.start_sec >= pieces.start_sec AND part.start_sec < pieces.end_sec`;
+// Grouping by the range that is being walked spares SQLite a sort of every row.
+const sumsByRange = source => `
+  SELECT span.key AS range_index, ${SUMS}
+  FROM json_each(?) AS span CROSS JOIN json_each(span.value) AS piece CROSS JOIN ${source}
+  WHERE length_sec = piece.value ->> 0
+    AND start_sec >= piece.value ->> 1 AND start_sec < piece.value ->> 2
+  GROUP BY span.rowid`;
 
 async function sumRanges(db, ranges) {
-  const pieces = ranges.flatMap((range, index) =>
-    splitIntoBlocks(range).map(piece => [
-      index,
-      piece.lengthSec,
-      piece.startSec,
-      piece.endSec,
-    ]),
-  );
+  const piecesByRange = ranges.map(range => splitIntoBlocks(range));
+  const toJson = isWanted =>
+    JSON.stringify(
+      piecesByRange.map(pieces =>
+        pieces
+          .filter(isWanted)
+          .map(piece => [piece.lengthSec, piece.startSec, piece.endSec]),
+      ),
+    );
   const rows = await db.query(
-    `WITH pieces (range_index, length_sec, start_sec, end_sec) AS MATERIALIZED (
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?))
-     SELECT range_index AS rangeIndex, ${SUMS}
-     FROM (${rowsOfPieces('totals')} UNION ALL ${rowsOfPieces(READINGS_AS_TOTALS)})
+    `SELECT range_index, ${SUMS}
+     FROM (${sumsByRange('totals')} UNION ALL ${sumsByRange(READINGS_AS_TOTALS)})
      GROUP BY range_index`,
-    [JSON.stringify(pieces)],
+    [
+      toJson(piece => piece.lengthSec !== SINGLE_READINGS),
+      toJson(piece => piece.lengthSec === SINGLE_READINGS),
+    ],
   );
-  const sums = ranges.map(() => NO_TOTALS);
-  for (const { rangeIndex, ...totals } of rows) {
-    sums[rangeIndex] = totals;
-  }
-  return sums;
+  return new Map(rows.map(row => [row.range_index, row]));
 }
 
 /** Each range with its totals, and whether they are only a lower bound. */
@@ -79,9 +78,17 @@ export async function withTotals(db, ranges) {
     sumRanges(db, ranges),
     findOverRange(db, ranges),
   ]);
-  return ranges.map((range, index) => ({
-    ...range,
-    ...sums[index],
-    isOverRange: overRange[index],
-  }));
+  return ranges.map(({ unit, startSec, endSec }, index) => {
+    const row = sums.get(index);
+    return {
+      unit,
+      startSec,
+      endSec,
+      doseNSvHSec: row?.dose_nsv_h_sec ?? 0,
+      measuredSec: row?.measured_sec ?? 0,
+      readingCount: row?.reading_count ?? 0,
+      peakNSvH: row?.peak_nsv_h ?? 0,
+      isOverRange: overRange.has(index),
+    };
+  });
 }

@@ -56,24 +56,24 @@ export function createDelivery({
   }
 
   async function deliver(db, job) {
-    const sender = await profile
-      .readSender()
-      .catch(error => log.note('secrets-failed', error));
-    if (!canSendReports(profile.state.get().identity)) {
+    const { identity } = profile.state.get();
+    if (!canSendReports(identity)) {
       return { reason: 'notSetUp' };
     }
-    if (!sender?.secret) {
-      return { reason: 'noSecret' };
-    }
-    const body = await build(db, job, sender.identity).catch(error =>
+    const body = await build(db, job, identity).catch(error =>
       log.note('report-build-failed', error),
     );
     if (!body) {
       return { reason: 'notBuilt' };
     }
+    const sender = await profile
+      .readSender()
+      .catch(error => log.note('secrets-failed', error));
+    if (!sender?.secret) {
+      return { reason: 'noSecret' };
+    }
     // The recipient or the consent may have changed while the report was built.
-    const isOutdated = profile.state.get().identity !== sender.identity;
-    return isOutdated ? deliver(db, job) : post(sender, body);
+    return sender.identity === identity ? post(sender, body) : deliver(db, job);
   }
 
   return deliver;

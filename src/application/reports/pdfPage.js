@@ -14,10 +14,17 @@ export const MISSING_CHARACTER = '□';
 export async function createPdfPage(fontBytes) {
   const document = await PDFDocument.create({ updateMetadata: false });
   document.registerFontkit(fontkit);
-  // Contextual forms would print "->" in a name as an arrow.
+  // Contextual forms would print "->" in a name as an arrow. Glyph positioning
+  // is slow, and pdf-lib throws its result away.
   const font = await document.embedFont(fontBytes, {
     subset: true,
-    features: { calt: false, clig: false },
+    features: {
+      calt: false,
+      clig: false,
+      kern: false,
+      mark: false,
+      mkmk: false,
+    },
   });
   const face = fontkit.create(fontBytes);
   const page = document.addPage(PageSizes.A4);
@@ -29,13 +36,23 @@ export async function createPdfPage(fontBytes) {
     face.hasGlyphForCodePoint(character.codePointAt(0)) &&
     !/\p{Co}/u.test(character);
 
+  // Asking pdf-lib would lay out every trial line, and hold the thread.
+  const widthInEm = line =>
+    [...line].reduce(
+      (sum, character) =>
+        sum + face.glyphForCodePoint(character.codePointAt(0)).advanceWidth,
+      0,
+    ) / face.unitsPerEm;
+
   // pdf-lib wraps at spaces only, and many scripts are written without them.
   function wrap(text, sizePt, widthPt) {
+    const characters = [...text].map(character =>
+      canPrint(character) ? character : MISSING_CHARACTER,
+    );
     const lines = [''];
-    for (const character of text) {
-      const line =
-        lines.pop() + (canPrint(character) ? character : MISSING_CHARACTER);
-      if (font.widthOfTextAtSize(line, sizePt) <= widthPt) {
+    for (const character of characters) {
+      const line = lines.pop() + character;
+      if (widthInEm(line) * sizePt <= widthPt) {
         lines.push(line);
       } else {
         const [, full, rest] =

@@ -141,3 +141,30 @@ describe('a launch', () => {
     expect(rig.services.lifecycle.state.get().status).toBe('failed');
   });
 });
+
+it('ends its last attempt with the two minutes, so that no timer is needed to give up', async () => {
+  const rig = await startFlowing({ areTimersFrozen: true });
+  await rig.set({ isBluetoothOn: false, isDetectorInRange: false });
+  await rig.pass(110);
+  await rig.set({ isBluetoothOn: true });
+  await rig.pass(10);
+  expect(rig.status()).toBe('lost');
+});
+
+it('does not count a short drop towards the end of an alarm', async () => {
+  const rig = await startFlowing({ rateUSvH: 5 });
+  await rig.set({ rateUSvH: 0.1 });
+  await rig.pass(6);
+  await rig.set({ isDetectorInRange: false });
+  await rig.pass(6);
+  await rig.set({ isDetectorInRange: true });
+  await rig.pass(3);
+  expect(rig.alarmEvents()).toMatchObject([{ is_open: 1 }]);
+});
+
+it('does not connect on a new phone before onboarding', async () => {
+  const rig = await startFlowing();
+  rig.phone.keyValues.clear();
+  await rig.launch();
+  expect(rig.status()).toBe('idle');
+});

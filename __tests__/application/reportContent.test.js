@@ -110,6 +110,18 @@ it('ends the 365-day total where the period ends', async () => {
   expect((await sendNow(rig, 'yesterday')).last365Days.doseMSv).toBe(0.001);
 });
 
+it.each([
+  ['today', { alarmCount: 1, overRange: true }],
+  ['yesterday', { alarmCount: 0, overRange: false }],
+])(
+  'reports an over-range alarm of today in %s as %j',
+  async (period, figures) => {
+    const rig = await startMonitoring({ profile: REPORTING });
+    await rig.set({ oneOffPacket: OVERCURRENT });
+    expect(await sendNow(rig, period)).toMatchObject(figures);
+  },
+);
+
 describe('the PDF', () => {
   it('says "no readings" for an empty period, never a dose of zero', async () => {
     const text = pdfTextOf(

@@ -199,3 +199,17 @@ describe('a background wake', () => {
     expect(rig.jobs()).toMatchObject([{ status: 'pending', attempts: 0 }]);
   });
 });
+
+it('holds a due report back while readings of its period wait for the disk', async () => {
+  const rig = await startMonitoring({
+    now: '2027-01-07T23:59:30Z',
+    profile: DAILY,
+  });
+  await rig.set({
+    failsStatement: (_, sql) => sql.startsWith('INSERT INTO readings'),
+  });
+  await rig.pass(60);
+  await rig.set({ failsStatement: null });
+  await rig.pass(15);
+  expect(rig.relay.requests).toMatchObject([{ body: { readingCount: 3 } }]);
+});

@@ -88,7 +88,12 @@ export function createDatabases({ SQL, files, world, roundTrip, onWrite }) {
 
   return {
     openDose: async () => open('dose', null),
-    openLocations: async key => open('locations', key),
+    async openLocations(key) {
+      if (!key) {
+        throw new Error('Locations are never stored unencrypted');
+      }
+      return open('locations', key);
+    },
     hasLocations: async () => files.has('locations'),
     async deleteLocations() {
       files.get('locations')?.engine.close();

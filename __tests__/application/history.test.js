@@ -163,6 +163,19 @@ describe('deleting', () => {
       expect(rig.alarmEvents()).toEqual([]);
     });
 
+    it('its first day, while it still goes on, does not double it', async () => {
+      const rig = await startMonitoring({
+        now: '2027-01-06T23:59:50Z',
+        world: { rateUSvH: 5 },
+      });
+      await rig.pass(30);
+      await rig.services.history.removeDay(
+        await dayAt(rig, '2027-01-06T12:00Z'),
+      );
+      await rig.pass(20);
+      expect(rig.alarmEvents()).toHaveLength(1);
+    });
+
     it('one of its two days keeps its other part', async () => {
       const rig = await recordAlarm('2027-01-06T23:59:40Z');
       await rig.services.history.removeDay(

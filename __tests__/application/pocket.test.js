@@ -60,6 +60,19 @@ describe.each([-3_600_000, 3_600_000])(
       expect(rig.made('sound')).toHaveLength(2);
     });
 
+    it('does not stretch an alarm event over the jump', async () => {
+      const rig = await startInPocket({ world: { rateUSvH: 5 } });
+      await rig.pass(15);
+      await rig.set({ clockErrorMs });
+      await rig.pass(5);
+      await rig.disconnect();
+      expect(
+        rig
+          .alarmEvents()
+          .map(event => event.last_at_sec - event.started_at_sec),
+      ).toEqual([12, 4]);
+    });
+
     it('counts every reading in the yearly total', async () => {
       const rig = await startInPocket();
       await rig.pass(25);

@@ -60,6 +60,11 @@ it.each([
 it.each([
   ['sounds on the first packet over the level', [0.1, 0.2], [4]],
   ['repeats every 30 s', hold(0.2, 64), [2, 32, 62]],
+  [
+    'does not wait for the repeat when the rate doubles',
+    [0.12, 0.2, 0.24, 0.4, 5000],
+    [2, 6, 10],
+  ],
   ['stops repeating once acknowledged', [0.2, 'ack', hold(0.2, 90)], [2]],
   [
     'sounds for a new event after an acknowledged one',

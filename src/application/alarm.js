@@ -37,7 +37,8 @@ export function createAlarm({ alerts, appState, clock, settings, recorder }) {
     if (endedEvent !== null) {
       recorder.recordAlarmEvent(endedEvent, { isOpen: false });
       savedEvent = null;
-    } else if (alarm.event !== null && isWorthSaving(alarm.event, savedEvent)) {
+    }
+    if (alarm.event !== null && isWorthSaving(alarm.event, savedEvent)) {
       saveOpenEvent();
     }
     state.update(toState(alarm));

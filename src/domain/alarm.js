@@ -1,10 +1,12 @@
 import { toNSvH } from './dose';
-import { HOUR_MS, SECOND_MS, hasElapsed, isGap } from './time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, hasElapsed, isGap } from './time';
 
 const END_AFTER_MS = 10 * SECOND_MS;
 const REPEAT_MS = 30 * SECOND_MS;
 const QUIET_MS = HOUR_MS;
 const RISE_FACTOR = 2;
+// Longer than reconnecting is ever tried.
+const LONGEST_GAP_MS = 3 * MINUTE_MS;
 
 export const NO_ALARM = {
   event: null,
@@ -12,28 +14,32 @@ export const NO_ALARM = {
   hush: null,
   lastSample: null,
   belowSinceMs: null,
-  soundedAtMs: null,
+  // The sample that it last sounded for.
+  sounded: null,
 };
 
 const isQuietHour = hush => hush !== null && hush.quietSinceMs !== null;
 
-const wasClockSetBack = ({ lastSample }, sample) =>
-  lastSample !== null && sample.atMs < lastSample.atMs;
+const hasClockJumped = ({ lastSample }, sample) =>
+  lastSample !== null &&
+  hasElapsed(lastSample.atMs, LONGEST_GAP_MS, sample.atMs);
 
-function nextHush(alarm, sample, levelUSvH) {
-  const { hush, lastSample } = alarm;
+const hasRisen = (sample, fromUSvH, levelUSvH) =>
+  sample.rateUSvH !== null &&
+  sample.rateUSvH >= RISE_FACTOR * Math.max(fromUSvH, levelUSvH);
+
+function nextHush({ hush, lastSample }, sample, levelUSvH) {
   if (hush === null) {
     return null;
   }
   const isQuietOver =
-    isQuietHour(hush) &&
-    (hasElapsed(hush.quietSinceMs, QUIET_MS, sample.atMs) ||
-      wasClockSetBack(alarm, sample));
+    isQuietHour(hush) && hasElapsed(hush.quietSinceMs, QUIET_MS, sample.atMs);
   const wentOverRange = sample.isOverRange && !lastSample.isOverRange;
-  const hasRisen =
-    sample.rateUSvH !== null &&
-    sample.rateUSvH >= RISE_FACTOR * Math.max(hush.lowestUSvH, levelUSvH);
-  if (isQuietOver || wentOverRange || hasRisen) {
+  if (
+    isQuietOver ||
+    wentOverRange ||
+    hasRisen(sample, hush.lowestUSvH, levelUSvH)
+  ) {
     return null;
   }
   return {
@@ -55,18 +61,25 @@ function extendEvent(event, sample, hush) {
   };
 }
 
-function stepAbove(alarm, sample, hush) {
-  const isNews =
-    alarm.event === null || (sample.isOverRange && !alarm.event.isOverRange);
-  const isRepeatDue = hasElapsed(alarm.soundedAtMs, REPEAT_MS, sample.atMs);
-  const shouldSound = hush === null && (isNews || isRepeatDue);
+function isSoundDue({ event, sounded }, sample, levelUSvH) {
+  return (
+    sounded === null ||
+    hasElapsed(sounded.atMs, REPEAT_MS, sample.atMs) ||
+    // An alarm at background level must not hide a real one until it repeats.
+    hasRisen(sample, sounded.rateUSvH ?? Infinity, levelUSvH) ||
+    (sample.isOverRange && !event.isOverRange)
+  );
+}
+
+function stepAbove(alarm, sample, hush, levelUSvH) {
+  const shouldSound = hush === null && isSoundDue(alarm, sample, levelUSvH);
   return {
     alarm: {
       event: extendEvent(alarm.event, sample, hush),
       hush,
       lastSample: sample,
       belowSinceMs: null,
-      soundedAtMs: shouldSound ? sample.atMs : alarm.soundedAtMs,
+      sounded: shouldSound ? sample : alarm.sounded,
     },
     shouldSound,
     endedEvent: null,
@@ -99,13 +112,17 @@ function stepBelow(alarm, sample, hush) {
 
 /** Returns `{ alarm, shouldSound, endedEvent }` for the next sample. */
 export function stepAlarm(alarm, sample, levelUSvH) {
+  if (hasClockJumped(alarm, sample)) {
+    // Starting afresh neither stretches the event nor prolongs a silence.
+    return {
+      ...stepAlarm(NO_ALARM, sample, levelUSvH),
+      endedEvent: alarm.event,
+    };
+  }
   const hush = nextHush(alarm, sample, levelUSvH);
-  const before = wasClockSetBack(alarm, sample)
-    ? { ...alarm, soundedAtMs: null }
-    : alarm;
   return sample.isAlarming
-    ? stepAbove(before, sample, hush)
-    : stepBelow(before, sample, hush);
+    ? stepAbove(alarm, sample, hush, levelUSvH)
+    : stepBelow(alarm, sample, hush);
 }
 
 function silence(alarm, quietSinceMs) {
@@ -117,7 +134,7 @@ function silence(alarm, quietSinceMs) {
     event: { ...alarm.event, isAcknowledged: true },
     hush: { quietSinceMs, lowestUSvH: alarm.lastSample.rateUSvH ?? Infinity },
     // Whatever ends the hush is then heard at once.
-    soundedAtMs: null,
+    sounded: null,
   };
 }
 

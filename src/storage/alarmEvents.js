@@ -22,10 +22,10 @@ export const saveAlarmEvent = (db, event, { isOpen }) =>
   db.query(
     `INSERT INTO alarm_events
        (id, started_at_sec, last_at_sec, peak_nsv_h, is_over_range, is_acknowledged, is_open)
-     VALUES ((SELECT id FROM alarm_events WHERE is_open AND started_at_sec = ?1),
-             ?1, ?2, ?3, ?4, ?5, ?6)
+     VALUES ((SELECT id FROM alarm_events WHERE is_open), ?1, ?2, ?3, ?4, ?5, ?6)
      ON CONFLICT (id) DO UPDATE SET
-       last_at_sec = ?2, peak_nsv_h = ?3, is_over_range = ?4, is_acknowledged = ?5, is_open = ?6`,
+       last_at_sec = ?2, peak_nsv_h = max(peak_nsv_h, ?3),
+       is_over_range = max(is_over_range, ?4), is_acknowledged = ?5, is_open = ?6`,
     [
       event.startedAtSec,
       event.lastAtSec,

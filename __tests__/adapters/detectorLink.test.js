@@ -105,6 +105,27 @@ describe('a link', () => {
     ]);
   });
 
+  it('leaves a connect pending with Android after a quick failure', async () => {
+    const link = open();
+    await after(ble.drop);
+    await after(ble.acceptConnection);
+    expect(ble.native.connectToDevice).toHaveBeenLastCalledWith(
+      ID,
+      expect.objectContaining({ autoConnect: true }),
+    );
+    expect(link.onOpen).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes a restored iOS link, whose first cancellation leaves the connect pending', async () => {
+    Platform.OS = 'ios';
+    jest
+      .spyOn(NativeModules.BlePlx, 'cancelDeviceConnection')
+      .mockResolvedValueOnce({ id: ID });
+    const link = open();
+    await after(link.close);
+    expect(link.onClose).toHaveBeenCalledTimes(1);
+  });
+
   it('lets go of the detector when discovery fails', async () => {
     ble.native.discoverAllServicesAndCharacteristicsForDevice.mockRejectedValue(
       new Error('{"errorCode":300}'),
@@ -114,6 +135,9 @@ describe('a link', () => {
   });
 
   it('lets go of the detector when closed before the connect began', async () => {
+    jest
+      .spyOn(NativeModules.BlePlx, 'isDeviceConnected')
+      .mockImplementation(() => nextTask(false));
     const link = open();
     link.close();
     await after(ble.acceptConnection);

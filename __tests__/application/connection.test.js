@@ -44,6 +44,15 @@ describe.each([false, true])('with timers frozen: %s', areTimersFrozen => {
     expect(rig.status()).toBe('connected');
   });
 
+  it('recovers from two drops within a second', async () => {
+    const rig = await startFlowing({ areTimersFrozen });
+    await rig.dropLink();
+    await rig.pass(1);
+    await rig.dropLink();
+    await rig.pass(3);
+    expect(rig.status()).toBe('connected');
+  });
+
   it('gives up two minutes after a drop', async () => {
     const rig = await startFlowing({ areTimersFrozen });
     await rig.set({ isDetectorInRange: false });
@@ -125,6 +134,16 @@ describe('a launch', () => {
     await rig.set(world);
     await rig.pass(3);
     expect(rig.status()).toBe('connected');
+  });
+
+  it('says so when the phone is locked before it could reconnect', async () => {
+    const roundTrip = jest.fn();
+    const rig = await startMonitoring({ roundTrip });
+    roundTrip.mockImplementationOnce(() =>
+      rig.phone.world.update({ isAppVisible: false }),
+    );
+    await rig.launch();
+    expect(rig.titlesOf('notification')).toEqual(['Monitoring did not start']);
   });
 
   it('does not reconnect after Disconnect', async () => {

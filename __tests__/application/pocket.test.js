@@ -97,7 +97,7 @@ describe('the alarm', () => {
       .mockImplementation(() => touched.push('schedule'));
     jest
       .spyOn(foregroundService, 'show')
-      .mockImplementation(() => touched.push('service'));
+      .mockImplementation(async () => touched.push('service'));
     await rig.set({ failsStatement: () => !touched.push('database') });
     await rig.pass(1);
     expect([...new Set(touched)]).toEqual([
@@ -166,6 +166,18 @@ describe('the foreground service', () => {
       service: { usesLocation: true },
       isGpsRunning: true,
     });
+  });
+
+  it('warns when Android refuses it because the app has just left the screen', async () => {
+    const rig = await startRig();
+    jest
+      .spyOn(rig.adapters.foregroundService, 'show')
+      .mockImplementationOnce(async () => {
+        rig.phone.world.update({ isAppVisible: false });
+        throw new Error('Not allowed to start a service');
+      });
+    await rig.connect();
+    expect(rig.titlesOf('notification')).toEqual(['Monitoring may stop']);
   });
 
   it('shows the current rate', async () => {

@@ -58,6 +58,8 @@ function openLink(
     isClosed = true;
     subscriptions.forEach(subscription => subscription.remove());
     await cancelConnection();
+    // After state restoration, iOS only ends a pending connect on a second call.
+    await cancelConnection();
     await opening;
     onClose(error);
   }
@@ -70,12 +72,33 @@ function openLink(
     }
   }
 
+  async function connectOnAndroid() {
+    const deadlineMs = Date.now() + timeoutMs;
+    try {
+      await manager.connectToDevice(deviceId, { timeout: timeoutMs });
+    } catch (error) {
+      const leftMs = Math.min(deadlineMs - Date.now(), timeoutMs);
+      if (
+        isClosed ||
+        leftMs <= 0 ||
+        error.errorCode === BleErrorCode.OperationTimedOut
+      ) {
+        throw error;
+      }
+      // A direct connect often fails at once, and in a pocket no timer may come
+      // to try again. This one stays pending with the system.
+      await manager.connectToDevice(deviceId, {
+        autoConnect: true,
+        timeout: leftMs,
+      });
+    }
+  }
+
   async function connect() {
     // On iOS a connect with no timeout outlasts suspension and wakes the app.
-    await manager.connectToDevice(
-      deviceId,
-      Platform.OS === 'ios' ? {} : { timeout: timeoutMs },
-    );
+    await (Platform.OS === 'ios'
+      ? manager.connectToDevice(deviceId, {})
+      : connectOnAndroid());
     if (isClosed) {
       // On Android a cancellation can arrive before the connect has begun.
       await cancelConnection();

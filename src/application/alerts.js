@@ -41,6 +41,9 @@ export function createAlerts({
 
   const notify = post => log.guard('notification-failed', post);
 
+  const warn = (title, body) =>
+    notify(() => notifications.showStopped({ title, body }));
+
   function notifyOfAlarm(sample, { withTone }) {
     if (!appState.isVisible()) {
       notify(() => notifications.showAlarm({ ...alarmText(sample), withTone }));
@@ -61,13 +64,21 @@ export function createAlerts({
     },
     announceLostDetector() {
       makeNoise({ withTone: true });
-      notify(() =>
-        notifications.showStopped({
-          title: 'Disconnected',
-          body: 'The detector has sent nothing for two minutes. You are not being monitored.',
-        }),
+      warn(
+        'Disconnected',
+        'The detector has sent nothing usable for two minutes. You are not being monitored.',
       );
     },
+    announceNotStarted: () =>
+      warn(
+        'Monitoring did not start',
+        'Open Dosewarden to connect your detector.',
+      ),
+    announceNoService: () =>
+      warn(
+        'Monitoring may stop',
+        'Dosewarden was not allowed to run in the background. Open it again.',
+      ),
     test() {
       makeNoise({ withTone: true });
       notify(() =>

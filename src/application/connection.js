@@ -93,13 +93,16 @@ export function createConnection({
   /** Connects to the remembered detector, if nothing was connected since launch. */
   async function resume(mayConnect) {
     const isWanted = () =>
-      state.get().device === null &&
-      access.state.get().bluetooth &&
-      mayConnect();
+      state.get().device === null && access.state.get().bluetooth;
     const remembered =
       isWanted() && (await readRememberedDetector(await doseRecord.open()));
-    if (remembered && isWanted()) {
+    if (!remembered || !isWanted()) {
+      return;
+    }
+    if (mayConnect()) {
       connect(remembered);
+    } else {
+      alerts.announceNotStarted();
     }
   }
 

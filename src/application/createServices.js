@@ -111,6 +111,7 @@ export function createServices({
     connection,
     monitor,
     tracker,
+    alerts,
     log,
   });
   warnIfStopped({ notifications, clock, connection, monitor, log });

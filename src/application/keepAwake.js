@@ -30,10 +30,19 @@ export function keepAwake({
   connection,
   monitor,
   tracker,
+  alerts,
   log,
 }) {
   let shown = null;
   let cancelLinger = null;
+
+  // While the app is visible, the next packet tries again.
+  function handleRefusedStart() {
+    shown = null;
+    if (!appState.isVisible()) {
+      alerts.announceNoService();
+    }
+  }
 
   function show(status) {
     // Android only lets a visible app start the service or add a type to it.
@@ -45,16 +54,20 @@ export function keepAwake({
       ? tracker.state.get().isRunning
       : shown.usesLocation;
     if (text !== shown?.text || usesLocation !== shown.usesLocation) {
+      const isStarting = shown === null;
       shown = { text, usesLocation };
-      log.guard('service-failed', () => foregroundService.show(shown));
+      foregroundService.show(shown).catch(error => {
+        log.note('service-failed', error);
+        if (isStarting) {
+          handleRefusedStart();
+        }
+      });
     }
   }
 
   function stop() {
-    if (shown !== null) {
-      shown = null;
-      log.guard('service-failed', foregroundService.stop);
-    }
+    shown = null;
+    log.guard('service-failed', foregroundService.stop);
   }
 
   function update() {

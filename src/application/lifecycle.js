@@ -21,6 +21,7 @@ export function createLifecycle({
   // The status is 'loading', 'ready' or 'failed'.
   const state = createStore({ status: 'loading' });
   let starting = null;
+  let wasOpened = appState.isVisible();
   let upkeepAtMs = null;
 
   async function upkeep() {
@@ -32,16 +33,23 @@ export function createLifecycle({
     ]);
   }
 
-  async function handleVisibility() {
-    if (appState.isVisible()) {
-      await access.refresh();
-      // A dose record that moved from another phone remembers its detector too.
-      connection.resume(() => appState.isVisible() && isOnboarded());
-      tracker.refresh();
-      upkeep();
-      reports.run({ isLaunch: true });
+  async function handleOpening() {
+    await access.refresh();
+    // A dose record that moved from another phone remembers its detector too.
+    if (isOnboarded()) {
+      connection.resume(appState.isVisible);
     }
+    tracker.refresh();
+    upkeep();
+    reports.run({ isLaunch: true });
   }
+
+  appState.subscribe(() => {
+    wasOpened ||= appState.isVisible();
+    if (appState.isVisible() && state.get().status === 'ready') {
+      handleOpening();
+    }
+  });
 
   async function launch() {
     try {
@@ -57,14 +65,15 @@ export function createLifecycle({
     detector.onRestore(() => connection.resume(() => true));
     await access.refresh();
     reports.watch();
-    appState.subscribe(handleVisibility);
     monitor.live.subscribe(() => {
       if (hasElapsed(upkeepAtMs, HOUR_MS, clock.nowMs())) {
         upkeep();
       }
     });
-    await handleVisibility();
     state.update({ status: 'ready' });
+    if (wasOpened) {
+      await handleOpening();
+    }
   }
 
   function start() {

@@ -31,6 +31,7 @@ export function createLink({ detector, clock, access, log, listener }) {
 
   function handleOpen() {
     link.phase = 'open';
+    link.retryWaitSinceMs = null;
     link.heardAtMs = clock.nowMs();
     listener.onBegin(link.heardAtMs);
   }

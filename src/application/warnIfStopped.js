@@ -24,7 +24,7 @@ export function warnIfStopped({
       notifications.scheduleStopped({
         atMs: pushedAtMs + WARN_AFTER_MS,
         title: 'Monitoring stopped',
-        body: 'Dosewarden is no longer getting readings. Open it to connect again.',
+        body: 'Dosewarden is no longer getting readings. Open it and check the connection.',
       }),
     );
   }

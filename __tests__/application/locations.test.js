@@ -58,12 +58,14 @@ describe('while the keychain is locked', () => {
   });
 });
 
-it('saves readings while the keychain never answers', async () => {
+it('saves readings while the keychain never answers, also behind a deletion', async () => {
   const rig = await startMonitoring();
   jest
     .spyOn(rig.adapters.keychain, 'read')
     .mockReturnValue(new Promise(() => {}));
-  await rig.pass(30);
+  await rig.pass(10);
+  rig.services.history.removeDay({ startSec: 0, endSec: 1 });
+  await rig.pass(20);
   expect(rig.readings()).toHaveLength(3);
 });
 
@@ -176,7 +178,7 @@ it.each([
   const before = [rig.readings(), rig.totals()];
   await loseLocations(rig);
   await rig.relaunchAt('2027-03-01T10:00:00Z');
-  expect(await rig.services.locations.count()).toBe(0);
+  expect((await rig.services.locations.readPlaces([1, 2])).size).toBe(0);
   expect([rig.readings(), rig.totals()]).toEqual(before);
 });
 
@@ -196,7 +198,7 @@ describe('no later reading inherits a location', () => {
     expect(await shownPlaces(rig)).toEqual([null]);
   });
 
-  it('when an older dose database is restored', async () => {
+  it('when an older dose database is restored, even with the keychain locked', async () => {
     const rig = await startRig();
     const backup = rig.phone.files.get('dose').engine.export();
     await rig.store({ at: NOW, place: PLACE });
@@ -204,8 +206,10 @@ describe('no later reading inherits a location', () => {
       key: null,
       engine: new rig.SQL.Database(backup),
     });
+    await rig.set({ isKeychainLocked: true });
     await rig.launch();
     await rig.store({ at: NOW });
+    await rig.set({ isKeychainLocked: false });
     expect(await shownPlaces(rig)).toEqual([null]);
   });
 

@@ -12,6 +12,7 @@ export function createDoseRecord({ databases, log }) {
   const changes = createChanges();
   const inTurn = pLimit(1);
   let opening = null;
+  let lastPlaceableId = Number.MAX_SAFE_INTEGER;
 
   async function openAndMigrate() {
     const db = await databases.openDose();
@@ -21,8 +22,10 @@ export function createDoseRecord({ databases, log }) {
         await databases.deleteLocations();
       }
       await migrate(db, DOSE_MIGRATIONS);
-      // A damaged file can still tell its version; only a query shows it up.
-      await lastReadingId(db);
+      const lastId = await lastReadingId(db);
+      if (await databases.hasLocations()) {
+        lastPlaceableId = lastId;
+      }
     } catch (error) {
       db.close();
       throw error;
@@ -57,5 +60,14 @@ export function createDoseRecord({ databases, log }) {
   const readEndSec = async () =>
     (await recordedRange(await open()))?.endSec ?? 0;
 
-  return { state, changes, open, change, checkSize, readEndSec };
+  return {
+    state,
+    changes,
+    open,
+    change,
+    checkSize,
+    readEndSec,
+    /** A location from before this launch cannot belong to a later id than this. */
+    lastPlaceableIdAtOpen: () => lastPlaceableId,
+  };
 }

@@ -96,17 +96,13 @@ export function createHistory({ doseRecord, locations, settings, clock, log }) {
     };
   }
 
-  // Locations go first: a crash in between must not leave one without its reading.
-  const removeReading = reading =>
-    doseRecord.change(async db => {
-      await locations.deleteForReading(reading.id);
-      await deleteReading(db, reading);
-    });
-
-  async function removeDay(day) {
+  async function remove(deleteLocations, deleteDoses) {
+    // Before taking a turn, so that saves never wait for the keychain.
+    await locations.openIfStored();
     await doseRecord.change(async db => {
-      await locations.deleteForRange(day);
-      await deleteRange(db, day);
+      // In this order: a crash in between leaves no location without its reading.
+      await deleteLocations();
+      await deleteDoses(db);
     });
     await log.guard('upkeep-failed', doseRecord.checkSize);
   }
@@ -118,7 +114,15 @@ export function createHistory({ doseRecord, locations, settings, clock, log }) {
     readPeriod,
     readHour,
     readExposureYear,
-    removeReading,
-    removeDay,
+    removeReading: reading =>
+      remove(
+        () => locations.deleteForReading(reading.id),
+        db => deleteReading(db, reading),
+      ),
+    removeDay: day =>
+      remove(
+        () => locations.deleteForRange(day),
+        db => deleteRange(db, day),
+      ),
   };
 }

@@ -12,11 +12,7 @@ import {
   savePlace,
   selectPlaces,
 } from '../storage/locationStore';
-import {
-  lastReadingId,
-  readingIdRuns,
-  searchStartSec,
-} from '../storage/readings';
+import { readingIdRuns, searchStartSec } from '../storage/readings';
 import { createChanges, createStore } from './store';
 
 /** The stored locations. It never sees who the wearer is. */
@@ -33,45 +29,51 @@ export function createLocations({
   const state = createStore({ fault: null, erasureCount: 0 });
   const changes = createChanges();
   const inTurn = pLimit(1);
-  let db = null;
+  let openDb = null;
+
+  async function open() {
+    const db = await openLocationStore({ databases, keychain, random });
+    try {
+      // If the dose record was restored from an older copy, these ids come again.
+      if (state.get().erasureCount === 0) {
+        await deletePlacesAfter(db, doseRecord.lastPlaceableIdAtOpen());
+      }
+      return db;
+    } catch (error) {
+      db.close();
+      throw error;
+    }
+  }
 
   async function withStore(work) {
     const doseDb = await doseRecord.open();
     try {
-      if (db === null) {
-        db = await openLocationStore({ databases, keychain, random });
-        await deletePlacesAfter(db, await lastReadingId(doseDb));
-      }
-      const result = await work(doseDb);
+      openDb ??= await open();
+      const result = await work(openDb, doseDb);
       state.update({ fault: null });
       return result;
     } catch (error) {
       log.note('locations-failed', error);
-      const isUnreadable = error instanceof UnreadableLocationsError;
-      state.update({ fault: isUnreadable ? 'unreadable' : 'unavailable' });
+      state.update({
+        fault:
+          error instanceof UnreadableLocationsError
+            ? 'unreadable'
+            : 'unavailable',
+      });
       // The library's own error may quote a coordinate, so it goes no further.
-      throw isUnreadable
-        ? error
-        : new Error('The location store is unavailable');
+      throw new Error('The location store is unavailable');
     }
   }
 
-  // Null when nothing readable is stored. Only saving makes a file and a key.
+  // Null when nothing is stored. Only saving makes a file and a key.
   const ifStored = work =>
-    inTurn(async () => {
-      try {
-        return db !== null || (await databases.hasLocations())
-          ? await withStore(work)
-          : null;
-      } catch (error) {
-        if (error instanceof UnreadableLocationsError) {
-          return null;
-        }
-        throw error;
-      }
-    });
+    inTurn(async () =>
+      openDb !== null || (await databases.hasLocations())
+        ? withStore(work)
+        : null,
+    );
 
-  async function deleteRuns(runs) {
+  async function deleteRuns(db, runs) {
     for (const run of runs) {
       await deletePlaces(db, run);
       changes.announce();
@@ -92,7 +94,7 @@ export function createLocations({
 
     async function saveFor(readingId) {
       if (place !== null && isStillWanted()) {
-        await withStore(() => savePlace(db, readingId, place));
+        await withStore(db => savePlace(db, readingId, place));
         changes.announce();
       }
     }
@@ -100,13 +102,14 @@ export function createLocations({
       log.guard('save-failed', () => inTurn(saveFor, readingId));
   }
 
-  async function expire(doseDb) {
+  async function expire(db, doseDb) {
     const keepSec = RETENTION_SEC[settings.state.get().locationRetention];
     const fromId = await firstPlacedReadingId(db);
     if (keepSec !== Infinity && fromId !== null) {
       const endSec = toSec(clock.nowMs()) - keepSec;
       const startSec = await searchStartSec(doseDb, fromId, endSec);
       await deleteRuns(
+        db,
         await readingIdRuns(doseDb, { startSec, endSec }, fromId),
       );
     }
@@ -114,8 +117,8 @@ export function createLocations({
 
   async function eraseAll() {
     state.update({ erasureCount: state.get().erasureCount + 1 });
-    db?.close();
-    db = null;
+    openDb?.close();
+    openDb = null;
     await eraseLocationStore({ databases, keychain });
     state.update({ fault: null });
     changes.announce();
@@ -125,15 +128,18 @@ export function createLocations({
     state,
     changes,
     holdPlace,
-    count: async () => (await ifStored(() => countPlaces(db))) ?? 0,
+    openIfStored: () => ifStored(() => null),
+    count: async () => (await ifStored(db => countPlaces(db))) ?? 0,
     // Readings are still shown and reported while their places cannot be read.
     readPlaces: async readingIds =>
-      (await ifStored(() => selectPlaces(db, readingIds)).catch(() => null)) ??
+      (await ifStored(db => selectPlaces(db, readingIds)).catch(() => null)) ??
       new Map(),
     deleteForReading: id =>
-      ifStored(() => deleteRuns([{ firstId: id, lastId: id }])),
+      ifStored(db => deleteRuns(db, [{ firstId: id, lastId: id }])),
     deleteForRange: range =>
-      ifStored(async doseDb => deleteRuns(await readingIdRuns(doseDb, range))),
+      ifStored(async (db, doseDb) =>
+        deleteRuns(db, await readingIdRuns(doseDb, range)),
+      ),
     expire: () => ifStored(expire),
     eraseAll: () => inTurn(eraseAll),
   };

@@ -8,7 +8,6 @@ import { Screen } from '../../components/Screen';
 import { formatCount } from '../../domain/numberText';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useStore } from '../../hooks/useStore';
 import { useStoredData } from '../../hooks/useStoredData';
 import { ConsentCard, PromiseOrConsent } from './ConsentCard';
 import { PrecisionCard } from './PrecisionCard';
@@ -46,11 +45,7 @@ function StoredCount() {
     locations.count,
     locations.changes,
   );
-  const isUnreadable = useStore(
-    locations.state,
-    ({ fault }) => fault === 'unreadable',
-  );
-  if (hasFailed || isUnreadable) {
+  if (hasFailed) {
     return <AppText variant="strong">They cannot be counted right now</AppText>;
   }
   return (

@@ -50,12 +50,43 @@ it('sends one mail for two triggers at once', async () => {
   expect(rig.relay.requests).toHaveLength(1);
 });
 
-it('sends one mail for a double tap on Send now', async () => {
-  const rig = await startRig({ profile: REPORTING });
-  const { sendNow: tap } = rig.services.reports;
-  await settled(() => Promise.all([tap('today'), tap('today')]));
-  expect(rig.relay.requests).toHaveLength(1);
+it('makes one job for a double tap on Send now', async () => {
+  const rig = await sendAnswered(() => new Promise(() => {}));
+  await rig.pass(1);
+  await sendNow(rig);
+  expect(rig.jobs()).toHaveLength(1);
 });
+
+it('includes the open window in Send now', async () => {
+  const rig = await startMonitoring({
+    profile: { ...REPORTING, storeIntervalSec: 300 },
+    world: { rateUSvH: 360 },
+  });
+  await rig.pass(20);
+  expect((await sendNow(rig)).totalDoseUSv).toBe(2);
+});
+
+it('reports a day again that was sent while the clock was ahead', async () => {
+  const rig = await startRig({ profile: DAILY });
+  await rig.relaunchAt('2027-01-10T07:00:00Z');
+  await rig.relaunchAt(NEXT_MORNING);
+  await rig.store({ at: NEXT_MORNING, doseUSv: 25 });
+  await rig.relaunchAt('2027-01-09T07:00:00Z');
+  expect(rig.relay.requests.map(({ body }) => body.totalDoseUSv)).toEqual([
+    0, 0, 0, 25,
+  ]);
+});
+
+it.each(['2027-01-07T23:10:00Z', '2001-01-01T00:00:00Z'])(
+  'sends nothing twice after the clock was set back to %s',
+  async wrongTime => {
+    const rig = await startRig({ profile: DAILY });
+    for (const isoTime of [NEXT_MORNING, wrongTime, NEXT_MORNING]) {
+      await rig.relaunchAt(isoTime);
+    }
+    expect(rig.relay.requests).toHaveLength(1);
+  },
+);
 
 it('makes forty jobs for forty days away, with no hole or overlap', async () => {
   const rig = await startRig({

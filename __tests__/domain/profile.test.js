@@ -4,12 +4,13 @@ import {
   toProfileForm,
 } from '../../src/domain/profile';
 
-const parse = (typed, hasSavedSecret = true) =>
-  profileSchema({ hasSavedSecret }).safeParse({
+const parse = typed =>
+  profileSchema({ savedRelayAddress: 'https://relay.example.org' }).safeParse({
     ...toProfileForm(
       { userName: 'Sample Wearer', relayAddress: 'https://relay.example.org' },
       DEFAULT_SETTINGS,
     ),
+    relaySecret: 'x'.repeat(24),
     ...typed,
   });
 
@@ -59,8 +60,8 @@ it.each([
   });
 });
 
-it('wants a secret with the first relay address', () => {
-  expect(parse({}, false).error.issues).toMatchObject([
-    { path: ['relaySecret'] },
-  ]);
+it('does not hand the saved secret to another relay', () => {
+  expect(
+    parse({ relayAddress: 'other.example.org', relaySecret: '' }).error.issues,
+  ).toMatchObject([{ path: ['relaySecret'] }]);
 });

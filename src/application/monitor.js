@@ -41,10 +41,14 @@ export function createMonitor({ alarm, recorder, tracker, settings }) {
     live.update({ sample, trail: extendTrail(live.get().trail, sample) });
   }
 
-  function interrupt() {
+  function cutOpenWindow() {
     if (window !== null) {
       advanceWindow(cutWindow(window));
     }
+  }
+
+  function interrupt() {
+    cutOpenWindow();
     alarm.interrupt();
     live.update({ sample: null });
   }
@@ -68,6 +72,10 @@ export function createMonitor({ alarm, recorder, tracker, settings }) {
     handlePacket,
     interrupt,
     end,
+    saveAllNow() {
+      cutOpenWindow();
+      return recorder.saveAllNow();
+    },
     /** The stored record is whole up to this time. */
     savedUntilSec: () =>
       Math.min(window?.takenAtSec ?? Infinity, recorder.oldestUnsavedSec()),

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { SECOND_MS, hasElapsed } from '../domain/time';
 import { closeOpenAlarmEvents, saveAlarmEvent } from '../storage/alarmEvents';
 import {
@@ -17,14 +18,10 @@ const RETRY_MS = 10 * SECOND_MS;
 export function createRecorder({ doseRecord, clock, log }) {
   const state = createStore({ isFailing: false, lostReadingCount: 0 });
   const queue = [];
-  let isFlushing = false;
+  const inTurn = pLimit(1);
   let cancelRetry = null;
 
-  async function flush() {
-    if (isFlushing) {
-      return;
-    }
-    isFlushing = true;
+  async function drain() {
     cancelRetry?.();
     try {
       while (queue.length > 0) {
@@ -37,7 +34,19 @@ export function createRecorder({ doseRecord, clock, log }) {
       state.update({ isFailing: true });
       cancelRetry = clock.after(RETRY_MS, flush);
     }
-    isFlushing = false;
+  }
+
+  function flush() {
+    if (inTurn.pendingCount === 0) {
+      inTurn(drain);
+    }
+  }
+
+  async function saveAllNow() {
+    await inTurn(drain);
+    if (state.get().isFailing) {
+      throw new Error('Readings are waiting for the disk');
+    }
   }
 
   /** False when the queue is full and the write is lost. */
@@ -69,6 +78,7 @@ export function createRecorder({ doseRecord, clock, log }) {
   return {
     state,
     flush,
+    saveAllNow,
     oldestUnsavedSec: () =>
       queue.find(entry => entry.takenAtSec !== null)?.takenAtSec ?? Infinity,
     recordReading,

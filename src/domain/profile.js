@@ -77,8 +77,8 @@ const relayAddressRule = z
       `${scheme}://${host}${port}${path.replace(/\/+$/, '')}`,
   );
 
-/** Turns the form's text into clean values. An empty secret keeps the saved one. */
-export const profileSchema = ({ hasSavedSecret }) =>
+/** Turns the form's text into clean values. A saved secret is kept for its own relay only. */
+export const profileSchema = ({ savedRelayAddress }) =>
   z
     .object({
       userName: typedText.pipe(userNameRule),
@@ -98,10 +98,16 @@ export const profileSchema = ({ hasSavedSecret }) =>
       relayAddress: optional(typedCode, relayAddressRule),
       relaySecret: optional(typedText, secretRule),
     })
-    .refine(form => hasSavedSecret || !form.relayAddress || form.relaySecret, {
-      path: ['relaySecret'],
-      message: 'Enter the secret for this relay.',
-    })
+    .refine(
+      form =>
+        !form.relayAddress ||
+        form.relayAddress === savedRelayAddress ||
+        form.relaySecret,
+      {
+        path: ['relaySecret'],
+        message: 'Enter the secret for this relay.',
+      },
+    )
     .refine(form => form.relayAddress || !form.relaySecret, {
       path: ['relayAddress'],
       message: 'Enter the address that this secret is for.',

@@ -7,15 +7,16 @@ import { useStore } from './useStore';
 
 export function useProfileForm() {
   const { profile, settings } = useServices();
-  const hasSavedSecret = useStore(profile.state, ({ identity }) =>
-    Boolean(identity?.relayAddress),
+  const savedRelayAddress = useStore(
+    profile.state,
+    ({ identity }) => identity?.relayAddress,
   );
   const savedValues = () =>
     toProfileForm(profile.state.get().identity, settings.state.get());
   const saving = useAction();
   const { control, formState, handleSubmit, reset } = useForm({
     defaultValues: savedValues(),
-    resolver: zodResolver(profileSchema({ hasSavedSecret })),
+    resolver: zodResolver(profileSchema({ savedRelayAddress })),
   });
 
   const save = handleSubmit(values =>
@@ -29,7 +30,7 @@ export function useProfileForm() {
     control,
     save,
     saving,
-    hasSavedSecret,
+    hasSavedSecret: Boolean(savedRelayAddress),
     isDirty: formState.isDirty,
     hasErrors: Object.keys(formState.errors).length > 0,
   };

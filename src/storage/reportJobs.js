@@ -1,3 +1,5 @@
+const DOUBLE_TAP_SEC = 5;
+
 const JOBS = `
   SELECT id, report_id AS reportId, frequency, start_sec AS startSec, end_sec AS endSec,
          status, attempts, last_attempt_at_ms AS lastAttemptAtMs,
@@ -16,7 +18,7 @@ export const addJob = (db, { reportId, frequency, startSec, endSec }) =>
      SELECT ?1, ?2, ?3, ?4 WHERE NOT EXISTS (
        SELECT 1 FROM report_jobs
        WHERE status IN ('pending', 'sending')
-         AND frequency = ?2 AND start_sec = ?3 AND end_sec = ?4)`,
+         AND frequency = ?2 AND start_sec = ?3 AND abs(end_sec - ?4) < ${DOUBLE_TAP_SEC})`,
     [reportId, frequency, startSec, endSec],
   );
 
@@ -49,3 +51,9 @@ export async function lastScheduledEndSec(db, frequency) {
   );
   return endSec;
 }
+
+export const setAsideJobsEndingAfter = (db, frequency, atSec) =>
+  db.query(
+    "UPDATE report_jobs SET frequency = 'premature' WHERE frequency = ? AND end_sec > ?",
+    [frequency, atSec],
+  );

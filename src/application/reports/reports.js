@@ -6,18 +6,26 @@ import {
   manualRange,
   nextScheduledRange,
 } from '../../domain/schedule';
-import { MINUTE_MS, SECOND_MS, hasElapsed, toSec } from '../../domain/time';
+import {
+  HOUR_SEC,
+  MINUTE_MS,
+  SECOND_MS,
+  hasElapsed,
+  toSec,
+} from '../../domain/time';
 import {
   addJob,
   lastScheduledEndSec,
   listJobs,
   listJobsWithStatus,
   reopenFailedJob,
+  setAsideJobsEndingAfter,
 } from '../../storage/reportJobs';
 import { createChanges } from '../store';
 import { createOutbox } from './outbox';
 
 const CHECK_EVERY_MS = 5 * SECOND_MS;
+const CLOCK_TOLERANCE_SEC = 2 * HOUR_SEC;
 
 /** Makes report jobs when they fall due, and runs one sender at a time. */
 export function createReports({
@@ -69,6 +77,20 @@ export function createReports({
     changes.announce();
   }
 
+  // Jobs made while the clock ran ahead must not stand for their periods. A
+  // clock that is behind even the choice of frequency is itself the wrong one.
+  async function setAsidePrematureJobs(db) {
+    const { reportFrequency, frequencyChosenAtSec } = settings.state.get();
+    const nowSec = toSec(clock.nowMs());
+    if (nowSec >= frequencyChosenAtSec) {
+      await setAsideJobsEndingAfter(
+        db,
+        reportFrequency,
+        nowSec + CLOCK_TOLERANCE_SEC,
+      );
+    }
+  }
+
   async function addDueJobs(db) {
     const schedule = await readSchedule(db);
     // A period is due once its last reading is saved, not merely once it is over.
@@ -98,6 +120,7 @@ export function createReports({
     rest = null;
     try {
       const db = await doseRecord.open();
+      await setAsidePrematureJobs(db);
       await addDueJobs(db);
       await sendDue(db, options);
       rest = {
@@ -149,6 +172,7 @@ export function createReports({
       };
     },
     async sendNow(periodChoice) {
+      await monitor.saveAllNow();
       const range = manualRange(
         periodChoice,
         toSec(clock.nowMs()),

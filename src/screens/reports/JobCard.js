@@ -26,6 +26,7 @@ const KINDS = {
   weekly: 'Weekly',
   monthly: 'Monthly',
   manual: 'On request',
+  premature: 'Made while the clock was ahead',
 };
 
 function progressOf(job, zone) {

@@ -2,18 +2,18 @@
 // that the relay accepts.
 import { z } from 'zod';
 
-export const MIN_SECRET_LENGTH = 24;
+const MIN_SECRET_LENGTH = 24;
 
 const oneLine = maxCharacters =>
   z
     .string()
-    .regex(/^[^\p{Cc}\p{Zl}\p{Zp}]*$/u, 'Use one line of plain text.')
     .refine(
       // A character takes at most two code units; a huge text is never spread.
       text =>
         text.length <= 2 * maxCharacters && [...text].length <= maxCharacters,
-      `Use at most ${maxCharacters} characters.`,
-    );
+      { error: `Use at most ${maxCharacters} characters.`, abort: true },
+    )
+    .regex(/^[^\p{Cc}\p{Zl}\p{Zp}]*$/u, 'Use one line of plain text.');
 
 export const userNameRule = oneLine(60).regex(/\S/, 'Enter your name.');
 

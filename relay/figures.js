@@ -1,5 +1,11 @@
 // The app imports these too, so that a mail shows the figures that History does.
 
+export const OVER_RANGE_NOTE =
+  'The detector was over range at times, so the true dose is higher than shown.';
+
+export const DISCLAIMER =
+  'Figures include natural background and are not a legal dose record.';
+
 const atLeast = isOverRange => (isOverRange ? 'at least ' : '');
 
 /** Two decimals, or as many as it takes for a small amount to show two digits. */

@@ -1,4 +1,6 @@
 import {
+  DISCLAIMER,
+  OVER_RANGE_NOTE,
   formatDoseUSv,
   formatDuration,
   formatPeakUSvH,
@@ -38,9 +40,8 @@ function bodyText(report) {
     ],
     [...periodLines(report), `Alarms: ${report.alarmCount}`, yearLine(report)],
     [
-      (report.overRange || report.last365Days.overRange) &&
-        'The detector was over range at times, so the true dose is higher than shown.',
-      'Figures include natural background and are not a legal dose record.',
+      (report.overRange || report.last365Days.overRange) && OVER_RANGE_NOTE,
+      DISCLAIMER,
       'Sent by Dosewarden. The summary (PDF) and the readings (CSV) are attached.',
     ],
   ];

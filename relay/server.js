@@ -71,10 +71,17 @@ export async function createRelay(
         .code(403)
         .send({ error: 'This relay does not mail that domain.' });
     }
+    const sending = new AbortController();
+    const timer = setTimeout(() => sending.abort(), smtpTimeoutMs);
+    // A phone that has hung up will send the report again.
+    reply.raw.once('close', () => {
+      clearTimeout(timer);
+      sending.abort();
+    });
     try {
       await transport.sendMail({
         ...toMessage(report, config.mailFrom),
-        signal: AbortSignal.timeout(smtpTimeoutMs),
+        signal: sending.signal,
       });
     } catch ({ code, responseCode }) {
       // The codes alone: a mail server's answer often quotes the address.
@@ -90,6 +97,7 @@ export async function createRelay(
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: UPLOAD_TIMEOUT_MS,
   });
+  relay.removeContentTypeParser('text/plain');
   relay.decorateRequest('secretIndex', -1);
   await relay.register(rateLimit, {
     global: false,

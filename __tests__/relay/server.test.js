@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { request } from 'node:http';
 import { startInbox } from '../../dev/inbox.mjs';
 import { startLocalRelay } from '../../dev/localRelay.mjs';
@@ -229,4 +229,45 @@ it('logs no name, address or install id', async () => {
     'smtp-failed EENVELOPE 550',
     expect.stringMatching(/^POST \/reports 502 \d+ ms$/),
   ]);
+});
+
+it.each(['userName', 'to', 'reportId', 'pdfBase64'])(
+  'refuses a huge %s as a bad field',
+  async field => {
+    await start();
+    expect((await post({ [field]: `${'a'.repeat(15_000_000)}ā` })).status).toBe(
+      400,
+    );
+  },
+);
+
+it('refuses a body that is not sent as JSON', async () => {
+  await start();
+  expect((await post({}, { 'Content-Type': 'text/plain' })).status).toBe(415);
+});
+
+it('drops the mail when the phone hangs up', async () => {
+  const phone = new AbortController();
+  const smtpEvents = new EventEmitter();
+  await start({
+    smtp: {
+      onRcptTo(address, session, done) {
+        phone.abort();
+        setTimeout(done, 1000);
+      },
+      onClose: () => smtpEvents.emit('close'),
+    },
+  });
+  const closing = once(smtpEvents, 'close');
+  const options = {
+    method: 'POST',
+    headers: HEADERS,
+    body: JSON.stringify(REPORT),
+    signal: phone.signal,
+  };
+  await expect(fetch(`${relay.address}/reports`, options)).rejects.toThrow(
+    'aborted',
+  );
+  await closing;
+  expect(inbox.mails).toEqual([]);
 });

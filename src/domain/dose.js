@@ -16,7 +16,7 @@ export const NO_TOTALS = {
 
 export const toUSv = doseNSvHSec => doseNSvHSec / NSV_H_SEC_PER_USV;
 
-export const toMSv = doseNSvHSec => doseNSvHSec / NSV_H_SEC_PER_MSV;
+const toMSv = doseNSvHSec => doseNSvHSec / NSV_H_SEC_PER_MSV;
 
 export const toUSvH = rateNSvH => rateNSvH / 1000;
 

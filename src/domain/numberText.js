@@ -2,14 +2,18 @@ import {
   formatDoseUSv,
   formatDuration,
   formatPeakUSvH,
-  formatRate,
   formatRateNumber,
-  formatYearDose,
 } from '../../relay/figures';
 import { projectedMSvPerYear, toUSv, toUSvH } from './dose';
 import { toDegrees } from './fix';
 
-export { formatRate, formatRateNumber, formatYearDose };
+export {
+  DISCLAIMER,
+  OVER_RANGE_NOTE,
+  formatRate,
+  formatRateNumber,
+  formatYearDose,
+} from '../../relay/figures';
 
 const wholeNumber = new Intl.NumberFormat('en-US');
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS, hasElapsed } from './time';
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 
 const BACKOFF_MS = { 1: MINUTE_MS, 2: 5 * MINUTE_MS, 3: 30 * MINUTE_MS };
 

@@ -11,6 +11,7 @@ import { Screen } from '../components/Screen';
 import { Fact, Spread } from '../components/Spread';
 import { hasRecord } from '../domain/dose';
 import {
+  OVER_RANGE_NOTE,
   formatCoverage,
   formatDose,
   formatUsedPct,
@@ -58,8 +59,7 @@ function Exposure({ year }) {
           <Fact label="Your allowance" value={`${year.allowanceMSv} mSv`} />
         </View>
         <AppText variant="caption">
-          {year.isOverRange &&
-            'The detector was over range at times, so your true dose is higher. '}
+          {year.isOverRange && `${OVER_RANGE_NOTE} `}
           Time without the detector is not counted.
         </AppText>
       </Card>

@@ -1,4 +1,6 @@
 import {
+  DISCLAIMER,
+  OVER_RANGE_NOTE,
   formatCoverage,
   formatDose,
   formatPeak,
@@ -59,10 +61,7 @@ export async function renderPdf({
 
   page.skip(22);
   if (period.isOverRange || year.isOverRange) {
-    page.paragraph(
-      'The detector was over range at times, so the true dose is higher than shown.',
-      NOTE,
-    );
+    page.paragraph(OVER_RANGE_NOTE, NOTE);
   }
   if (!page.canPrint(identity.userName + (identity.affiliation ?? ''))) {
     page.paragraph(
@@ -70,9 +69,6 @@ export async function renderPdf({
       NOTE,
     );
   }
-  page.paragraph(
-    'Figures include natural background and are not a legal dose record.',
-    NOTE,
-  );
+  page.paragraph(DISCLAIMER, NOTE);
   return page.toBase64();
 }

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Fact } from '../../components/Spread';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
+import { DISCLAIMER } from '../../domain/numberText';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useServices } from '../../hooks/useServices';
 import { ReportFields } from './ReportFields';
@@ -67,9 +68,7 @@ export function SettingsScreen({ navigation }) {
       </Card>
       <Card title="About">
         <Fact label="Dosewarden" value={`Version ${version}`} />
-        <AppText variant="caption">
-          Figures include natural background and are not a legal dose record.
-        </AppText>
+        <AppText variant="caption">{DISCLAIMER}</AppText>
       </Card>
     </Screen>
   );

@@ -27,7 +27,7 @@ export function formatRateNumber(rate) {
 export const formatRate = rateUSvH => `${formatRateNumber(rateUSvH)} µSv/h`;
 
 export const formatPeakUSvH = ({ peakUSvH, isOverRange }) =>
-  `${atLeast(isOverRange)}${formatRate(peakUSvH)}`;
+  isOverRange ? 'over range' : formatRate(peakUSvH);
 
 export function formatDoseUSv({ doseUSv, readingCount, isOverRange }) {
   if (readingCount === 0) {

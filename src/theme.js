@@ -25,6 +25,9 @@ export const radius = { control: 8, card: 12, pill: 999 };
 
 export const TOUCH_TARGET_PT = 48;
 
+// Text that does not scroll away must leave room for the text that does.
+export const MAX_PINNED_TEXT_SCALE = 1.4;
+
 export const MAX_CONTENT_WIDTH_PT = 640;
 
 export const pressedStyle = { opacity: 0.7 };

@@ -88,6 +88,8 @@ async function visitOnboarding({ page }) {
   await check('yearly-empty', /^No readings in the last/);
   await app.openTab('Reports');
   await check('reports-empty', 'No report e-mail is set');
+  await app.press('Open Settings');
+  await expect(app.phone.getByLabel('Report e-mail')).toBeInViewport();
 }
 
 async function visitLive({ page }) {
@@ -105,7 +107,7 @@ async function visitLive({ page }) {
   await app.openTab('Yearly');
   await check('yearly-at-least', 'May be higher');
   await app.openTab('History');
-  await check('history-at-least', /^Peak at least/);
+  await check('history-at-least', 'Peak over range');
   await app.openTab('Live');
   await app.toggle('Notifications permission');
   await app.toggle('Disk full');

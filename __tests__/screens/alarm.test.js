@@ -61,6 +61,14 @@ it.each(['History', 'Yearly', 'Reports', 'Settings'])(
   },
 );
 
+it('sounds again when the quiet hour is ended early', async () => {
+  const rig = await openAlarming();
+  await press('Quiet for an hour');
+  await press('End quiet hour');
+  await rig.pass(2);
+  expect(rig.made('sound')).toHaveLength(2);
+});
+
 it('announces the alarm to screen readers', async () => {
   AccessibilityInfo.announceForAccessibility.mockClear();
   await openAlarming();

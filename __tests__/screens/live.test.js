@@ -79,6 +79,16 @@ it('says "Disconnected" after giving up', async () => {
   expect(screen.getByText('Disconnected')).toBeVisible();
 });
 
+it('marks its tab when the detector is lost behind another tab', async () => {
+  const rig = await openMonitoring();
+  await rig.pass(2);
+  await openTab('History');
+  await rig.set({ isDetectorInRange: false });
+  expect(
+    screen.getByRole('button', { name: 'Live, needs attention' }),
+  ).toBeVisible();
+});
+
 describe('a packet', () => {
   it('renders the rate card and no other', async () => {
     const renderCard = jest.spyOn(card, 'Card');

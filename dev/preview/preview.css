@@ -44,6 +44,11 @@ body {
   }
 }
 
+/* A phone draws no focus ring over a field's own border. */
+#phone input {
+  outline: none;
+}
+
 .sections {
   columns: 300px;
 }

@@ -1,6 +1,7 @@
 import {
   NO_ALARM,
   acknowledgeAlarm,
+  endQuiet,
   interruptAlarm,
   quietAlarm,
   quietUntilMs,
@@ -83,6 +84,7 @@ export function createAlarm({ alerts, appState, clock, settings, recorder }) {
       alerts.silence();
       advanceTo(acknowledgeAlarm(alarm));
     },
+    endQuiet: () => advanceTo(endQuiet(alarm)),
     quietForAnHour() {
       alerts.silence();
       advanceTo(quietAlarm(alarm, clock.nowMs()));

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { formatPeak } from '../domain/numberText';
 import { useServices } from '../hooks/useServices';
 import { useStore } from '../hooks/useStore';
-import { colors, space } from '../theme';
+import { MAX_PINNED_TEXT_SCALE, colors, space } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -23,20 +23,22 @@ export function AlarmBanner() {
     return null;
   }
   return (
-    // It scrolls, so that the buttons stay in reach at the largest text sizes.
-    <ScrollView
-      style={styles.banner}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="always"
-      alwaysBounceVertical={false}
-    >
+    <View style={styles.banner}>
       <View accessible role="alert" style={styles.heading}>
         <TriangleAlert size={28} color={colors.onFill} aria-hidden />
         <View style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText style={styles.detail}>
+          <AppText
+            variant="strong"
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          >
+            {title}
+          </AppText>
+          <AppText
+            style={styles.detail}
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          >
             {isOverRange
-              ? 'Too high to measure. Move away.'
+              ? 'It was too high to measure. Move away.'
               : `The rate reached ${formatPeak({ peakNSvH })}.`}
           </AppText>
         </View>
@@ -55,18 +57,13 @@ export function AlarmBanner() {
           style={styles.action}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '50%',
     backgroundColor: colors.alarm,
-  },
-  content: {
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

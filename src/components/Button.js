@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import {
+  MAX_PINNED_TEXT_SCALE,
   TOUCH_TARGET_PT,
   colors,
   pressedStyle,
@@ -43,7 +44,11 @@ export function Button({
         style,
       ]}
     >
-      <AppText variant="strong" style={[styles.label, { color: text }]}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </AppText>
     </Pressable>

@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { TOUCH_TARGET_PT, colors, pressedStyle, radius, space } from '../theme';
 import { AppText } from './AppText';
 
 function Option({ label, hint, isChosen, onPress }) {
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   return (
     <Pressable
       role="radio"
@@ -12,7 +13,7 @@ function Option({ label, hint, isChosen, onPress }) {
       onPress={onPress}
       style={({ pressed }) => [
         styles.option,
-        hint ? styles.fullWidth : styles.halfWidth,
+        hint || hasLargeText ? styles.fullWidth : styles.halfWidth,
         isChosen && styles.chosen,
         pressed && pressedStyle,
       ]}
@@ -26,7 +27,7 @@ function Option({ label, hint, isChosen, onPress }) {
   );
 }
 
-/** One of a few options: a line each if they have hints, else two to a line. */
+/** One of a few options: two to a line where they fit, else a line each. */
 export function Choice({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

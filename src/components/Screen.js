@@ -1,6 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH_PT, colors, space } from '../theme';
+import {
+  MAX_CONTENT_WIDTH_PT,
+  MAX_PINNED_TEXT_SCALE,
+  colors,
+  space,
+} from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -20,7 +25,7 @@ function Frame({ title, onBack, footer, children }) {
         <AppText
           variant="title"
           role="heading"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
           style={styles.title}
         >
           {title}

@@ -15,9 +15,7 @@ export function Fact({ label, value }) {
   return (
     <Spread accessible>
       <AppText>{label}</AppText>
-      <AppText variant="strong" style={styles.value}>
-        {value}
-      </AppText>
+      <AppText variant="strong">{value}</AppText>
     </Spread>
   );
 }
@@ -31,5 +29,4 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  value: { maxWidth: '100%' },
 });

@@ -142,6 +142,8 @@ export const acknowledgeAlarm = alarm => silence(alarm, null);
 
 export const quietAlarm = (alarm, nowMs) => silence(alarm, nowMs);
 
+export const endQuiet = alarm => ({ ...alarm, hush: null });
+
 /** Time without packets never counts towards the end of an alarm. */
 export const interruptAlarm = alarm => ({ ...alarm, belowSinceMs: null });
 

@@ -34,7 +34,7 @@ export const formatCoverage = ({ readingCount, measuredSec }) =>
 
 export function formatUsedPct({ usedPct, doseMSv, isOverRange }) {
   if (isOverRange) {
-    return `at least ${usedPct} %`;
+    return usedPct > 0 ? `at least ${usedPct} %` : 'Unknown';
   }
   return usedPct === 0 && doseMSv > 0 ? '< 0.1 %' : `${usedPct} %`;
 }

@@ -14,7 +14,7 @@ export function useProfileForm() {
   const savedValues = () =>
     toProfileForm(profile.state.get().identity, settings.state.get());
   const saving = useAction();
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     defaultValues: savedValues(),
     resolver: zodResolver(profileSchema({ savedRelayAddress })),
   });
@@ -32,6 +32,7 @@ export function useProfileForm() {
     saving,
     hasSavedSecret: Boolean(savedRelayAddress),
     isDirty: formState.isDirty,
-    hasErrors: Object.keys(formState.errors).length > 0,
+    firstError: Object.values(formState.errors)[0]?.message,
+    setFocus,
   };
 }

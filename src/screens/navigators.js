@@ -7,6 +7,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../hooks/useServices';
+import { useStore } from '../hooks/useStore';
 import { colors } from '../theme';
 import { YearlyScreen } from './YearlyScreen';
 import { ConnectScreen } from './connect/ConnectScreen';
@@ -38,6 +40,7 @@ const THEME = {
     background: colors.page,
     card: colors.card,
     border: colors.border,
+    notification: colors.alarm,
   },
 };
 
@@ -48,6 +51,11 @@ const AT_CONNECT = {
       state: { routes: [{ name: 'Monitor' }, { name: 'Connect' }] },
     },
   ],
+};
+
+const NEEDS_ATTENTION = {
+  tabBarBadge: '!',
+  tabBarAccessibilityLabel: 'Live, needs attention',
 };
 
 const withIcon = Icon => ({
@@ -89,6 +97,12 @@ export const OnboardingNavigator = () => (
 
 export function MainNavigator({ startsAtConnect }) {
   const insets = useSafeAreaInsets();
+  const { alarm, connection } = useServices();
+  const isAlarmActive = useStore(alarm.state, ({ isActive }) => isActive);
+  const hasLostDetector = useStore(
+    connection.state,
+    ({ status }) => status === 'reconnecting' || status === 'lost',
+  );
   return (
     <NavigationContainer
       theme={THEME}
@@ -98,6 +112,8 @@ export function MainNavigator({ startsAtConnect }) {
         screenOptions={{
           ...NO_HEADER,
           tabBarHideOnKeyboard: true,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
           tabBarInactiveTintColor: colors.mutedText,
           tabBarLabelStyle: { fontSize: 12 },
           tabBarStyle: { height: TAB_BAR_HEIGHT_PT + insets.bottom },
@@ -106,7 +122,10 @@ export function MainNavigator({ startsAtConnect }) {
         <Tabs.Screen
           name="Live"
           component={LiveStack}
-          options={withIcon(Activity)}
+          options={{
+            ...withIcon(Activity),
+            ...((hasLostDetector || isAlarmActive) && NEEDS_ATTENTION),
+          }}
         />
         <Tabs.Screen
           name="History"

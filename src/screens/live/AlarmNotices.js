@@ -57,6 +57,8 @@ export function AlarmNotices() {
       {quietUntilMs !== null && (
         <Notice
           tone="neutral"
+          actionLabel="End quiet hour"
+          onAction={alarm.endQuiet}
           title={`Quiet until ${formatMinute(toSec(quietUntilMs), clock.zone())}`}
         >
           A sharp rise or going over range still sounds.

@@ -17,8 +17,8 @@ export function LiveScreen() {
   return (
     <Screen title="Dosewarden">
       {isInSession ? <RateCard /> : <NotConnectedCard />}
-      <AlarmNotices />
       <StorageNotices />
+      <AlarmNotices />
       <TodayCard />
       {isInSession && <DetectorCard />}
     </Screen>

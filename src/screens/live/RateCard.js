@@ -14,6 +14,7 @@ const ONE_LINE = {
   variant: 'rate',
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1,
 };
 
 function badgeFor(sample, isAlarmActive) {
@@ -94,6 +95,7 @@ export function RateCard() {
 
 const styles = StyleSheet.create({
   rate: { minHeight: 84, justifyContent: 'center' },
+  manyDigits: { fontSize: 52 },
   words: { fontSize: 38, letterSpacing: -1 },
   unit: {
     fontSize: 18,

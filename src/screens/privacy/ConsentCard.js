@@ -2,19 +2,23 @@ import { Card } from '../../components/Card';
 import { LocationPromise } from '../../components/LocationPromise';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
+import { formatDateTime } from '../../domain/periodText';
 import { activeConsent, canSendReports } from '../../domain/profile';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 
 /** The promise is only shown while it is true. */
 export function PromiseOrConsent() {
-  const { identity } = useStore(useServices().profile.state);
-  if (activeConsent(identity) === null) {
+  const { clock, profile } = useServices();
+  const { identity } = useStore(profile.state);
+  const consent = activeConsent(identity);
+  if (consent === null) {
     return <LocationPromise />;
   }
   return (
     <Notice title="Your reports include locations">
-      {identity.reportEmail} sees your name and whereabouts together. You can
+      {identity.reportEmail} sees your name and whereabouts together, for
+      readings after {formatDateTime(consent.givenAtSec, clock.zone())}. You can
       turn this off below.
     </Notice>
   );

@@ -46,7 +46,13 @@ export function ReportsScreen({ navigation }) {
           }
           actionLabel="Open Settings"
           onAction={() =>
-            navigation.navigate('Settings', { screen: 'Profile', pop: true })
+            navigation.navigate('Settings', {
+              screen: 'Profile',
+              pop: true,
+              params: {
+                field: identity.reportEmail ? 'relayAddress' : 'reportEmail',
+              },
+            })
           }
         >
           Reports need an e-mail address to go to, and a relay to send them.

@@ -1,9 +1,10 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { MAX_PINNED_TEXT_SCALE } from '../../theme';
 
-function statusOf({ saving, isDirty, hasErrors }) {
-  if (hasErrors) {
-    return { text: 'Not saved. Check the marked fields.', tone: 'trouble' };
+function statusOf({ saving, isDirty, firstError }) {
+  if (firstError) {
+    return { text: `Not saved. ${firstError}`, tone: 'trouble' };
   }
   if (saving.hasFailed) {
     return {
@@ -21,7 +22,12 @@ export function SaveBar({ form, label, dirtyText }) {
   return (
     <>
       {status && (
-        <AppText variant="label" tone={status.tone} aria-live="polite">
+        <AppText
+          variant="label"
+          tone={status.tone}
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+        >
           {status.text}
         </AppText>
       )}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { version } from '../../../app.json';
 import { AppText } from '../../components/AppText';
@@ -15,10 +16,16 @@ import { ReportFields } from './ReportFields';
 import { SaveBar } from './SaveBar';
 import { AllowanceField, NameFields } from './profileFields';
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen({ navigation, route: { params } }) {
   const { alerts } = useServices();
   const form = useProfileForm();
-  const { control } = form;
+  const { control, setFocus } = form;
+
+  useEffect(() => {
+    if (params?.field) {
+      setFocus(params.field);
+    }
+  }, [params, setFocus]);
 
   return (
     <Screen

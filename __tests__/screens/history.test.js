@@ -111,7 +111,10 @@ describe('Yearly', () => {
   });
 });
 
-describe.each(['History', 'Yearly'])('%s while monitoring', tab => {
+describe.each([
+  ['History', 'readYears'],
+  ['Yearly', 'readExposureYear'],
+])('%s while monitoring', (tab, readName) => {
   it('follows new readings', async () => {
     const rig = await openMonitoring();
     await openTab(tab);
@@ -130,16 +133,12 @@ describe.each(['History', 'Yearly'])('%s while monitoring', tab => {
   it.each([
     ['another tab is in front', () => openTab('Settings')],
     ['the app is in the background', rig => rig.set({ isAppVisible: false })],
-  ])('reads no totals while %s', async (_, leave) => {
+  ])('reads nothing more while %s', async (_, leave) => {
     const rig = await openMonitoring();
+    const read = jest.spyOn(rig.services.history, readName);
     await openTab(tab);
     await leave(rig);
-    const failsStatement = jest.fn();
-    await rig.set({ failsStatement });
     await rig.pass(70);
-    expect(failsStatement).not.toHaveBeenCalledWith(
-      'dose',
-      expect.stringContaining('FROM pieces'),
-    );
+    expect(read).toHaveBeenCalledTimes(1);
   });
 });

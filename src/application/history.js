@@ -1,9 +1,4 @@
-import {
-  EXPOSURE_YEAR_SEC,
-  compareWithAllowance,
-  hasRecord,
-  highestDoseFirst,
-} from '../domain/dose';
+import { EXPOSURE_YEAR_SEC, compareWithAllowance } from '../domain/dose';
 import { CHILD_UNIT, periodAt, periodsIn } from '../domain/periods';
 import { toSec } from '../domain/time';
 import {
@@ -12,7 +7,7 @@ import {
   forEachReadingPage,
   recordedRange,
 } from '../storage/readings';
-import { withTotals } from '../storage/totals';
+import { highestRanges, withTotals } from '../storage/totals';
 
 const HIGHEST_DAY_COUNT = 5;
 
@@ -77,11 +72,13 @@ export function createHistory({ doseRecord, locations, settings, clock, log }) {
       endSec: Math.max(nowSec + 1, await doseRecord.readEndSec()),
     };
     const [firstDay, ...laterDays] = periodsIn('day', range, zone);
-    const [year, ...days] = await totalled([
-      range,
-      { ...firstDay, startSec },
-      ...laterDays,
-    ]);
+    const days = [{ ...firstDay, startSec }, ...laterDays];
+    const highest = await highestRanges(
+      await doseRecord.open(),
+      days,
+      HIGHEST_DAY_COUNT,
+    );
+    const [year, ...highestDays] = await totalled([range, ...highest]);
     return {
       zone,
       ...year,
@@ -89,10 +86,7 @@ export function createHistory({ doseRecord, locations, settings, clock, log }) {
         year.doseNSvHSec,
         settings.state.get().annualAllowanceMSv,
       ),
-      highestDays: days
-        .filter(hasRecord)
-        .sort(highestDoseFirst)
-        .slice(0, HIGHEST_DAY_COUNT),
+      highestDays,
     };
   }
 

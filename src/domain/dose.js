@@ -51,5 +51,3 @@ export function compareWithAllowance(doseNSvHSec, allowanceMSv) {
 
 export const hasRecord = ({ readingCount, isOverRange }) =>
   readingCount > 0 || isOverRange;
-
-export const highestDoseFirst = (a, b) => b.doseNSvHSec - a.doseNSvHSec;

@@ -63,19 +63,20 @@ function Exposure({ year }) {
           Time without the detector is not counted.
         </AppText>
       </Card>
-      <Card title="Highest days">
-        {year.highestDays.map(day => (
-          <View key={day.startSec}>
-            <Fact
-              label={formatPeriod(day, year.zone)}
-              value={formatDose(day)}
-            />
-            {day.readingCount > 0 && (
+      {year.highestDays.length > 0 && (
+        <Card title="Highest days">
+          {year.highestDays.map(day => (
+            <View key={day.startSec}>
+              <Fact
+                label={formatPeriod(day, year.zone)}
+                value={formatDose(day)}
+              />
+
               <AppText variant="caption">{formatCoverage(day)}</AppText>
-            )}
-          </View>
-        ))}
-      </Card>
+            </View>
+          ))}
+        </Card>
+      )}
     </>
   );
 }

@@ -42,15 +42,15 @@ export function retotalStatements(range) {
   });
 }
 
-// Grouping by the range that is being walked spares SQLite a sort of every row.
-const sumsByRange = source => `
-  SELECT span.key AS range_index, ${SUMS}
-  FROM json_each(?) AS span CROSS JOIN json_each(span.value) AS piece CROSS JOIN ${source}
-  WHERE length_sec = piece.value ->> 0
-    AND start_sec >= piece.value ->> 1 AND start_sec < piece.value ->> 2
-  GROUP BY span.rowid`;
-
-async function sumRanges(db, ranges) {
+/** SQL and parameters for a row of `sums` for each range that has readings. */
+function sumsQuery(sums, ranges) {
+  // Grouping by the range that is being walked spares SQLite a sort of every row.
+  const sumsFrom = source => `
+    SELECT span.key AS range_index, ${sums}
+    FROM json_each(?) AS span CROSS JOIN json_each(span.value) AS piece CROSS JOIN ${source}
+    WHERE length_sec = piece.value ->> 0
+      AND start_sec >= piece.value ->> 1 AND start_sec < piece.value ->> 2
+    GROUP BY span.rowid`;
   const piecesByRange = ranges.map(range => splitIntoBlocks(range));
   const toJson = isWanted =>
     JSON.stringify(
@@ -60,24 +60,38 @@ async function sumRanges(db, ranges) {
           .map(piece => [piece.lengthSec, piece.startSec, piece.endSec]),
       ),
     );
-  const rows = await db.query(
-    `SELECT range_index, ${SUMS}
-     FROM (${sumsByRange('totals')} UNION ALL ${sumsByRange(READINGS_AS_TOTALS)})
-     GROUP BY range_index`,
-    [
+  return {
+    sql: `SELECT range_index, ${sums}
+          FROM (${sumsFrom('totals')} UNION ALL ${sumsFrom(READINGS_AS_TOTALS)})
+          GROUP BY range_index`,
+    params: [
       toJson(piece => piece.lengthSec !== SINGLE_READINGS),
       toJson(piece => piece.lengthSec === SINGLE_READINGS),
     ],
+  };
+}
+
+/** The ranges with the highest dose, highest first. */
+export async function highestRanges(db, ranges, count) {
+  const { sql, params } = sumsQuery(
+    'sum(dose_nsv_h_sec) AS dose_nsv_h_sec',
+    ranges,
   );
-  return new Map(rows.map(row => [row.range_index, row]));
+  const rows = await db.query(`${sql} ORDER BY dose_nsv_h_sec DESC LIMIT ?`, [
+    ...params,
+    count,
+  ]);
+  return rows.map(row => ranges[row.range_index]);
 }
 
 /** Each range with its totals, and whether they are only a lower bound. */
 export async function withTotals(db, ranges) {
-  const [sums, overRange] = await Promise.all([
-    sumRanges(db, ranges),
+  const { sql, params } = sumsQuery(SUMS, ranges);
+  const [rows, overRange] = await Promise.all([
+    db.query(sql, params),
     findOverRange(db, ranges),
   ]);
+  const sums = new Map(rows.map(row => [row.range_index, row]));
   return ranges.map(({ unit, startSec, endSec }, index) => {
     const row = sums.get(index);
     return {

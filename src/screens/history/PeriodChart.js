@@ -1,10 +1,12 @@
 import { BarChart } from '../../components/BarChart';
-import { hasRecord, highestDoseFirst } from '../../domain/dose';
+import { hasRecord } from '../../domain/dose';
 import { formatDose } from '../../domain/numberText';
 import { formatPeriod, formatTick } from '../../domain/periodText';
 
 export function PeriodChart({ periods, zone }) {
-  const [highest] = periods.filter(hasRecord).sort(highestDoseFirst);
+  const [highest] = periods
+    .filter(hasRecord)
+    .sort((a, b) => b.doseNSvHSec - a.doseNSvHSec);
   return (
     <BarChart
       bars={periods.map(period => ({

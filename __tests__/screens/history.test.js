@@ -40,9 +40,13 @@ describe('History', () => {
 
   it('deletes a reading through its accessibility action', async () => {
     const rig = await openAtReading();
-    await fireEvent(screen.getByText('08:15:00'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
+    await fireEvent(
+      screen.getByText('08:15:00').parent,
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'delete' },
+      },
+    );
     await rig.pass(0.5);
     expect(rig.readings()).toEqual([]);
   });

@@ -41,7 +41,7 @@ describe('History', () => {
   it('deletes a reading through its accessibility action', async () => {
     const rig = await openAtReading();
     await fireEvent(
-      screen.getByText('08:15:00').parent,
+      screen.getByText('08:15:00').parent.parent,
       'accessibilityAction',
       {
         nativeEvent: { actionName: 'delete' },

@@ -19,6 +19,7 @@ import { permissions } from './src/adapters/permissions';
 import { random } from './src/adapters/random';
 import { createSound } from './src/adapters/sound';
 import { writeLogLine } from './src/adapters/systemLog';
+import { catchUncaughtErrors } from './src/adapters/uncaughtErrors';
 import { vibration } from './src/adapters/vibration';
 import { createServices } from './src/application/createServices';
 
@@ -51,3 +52,5 @@ services.log.guard('background-fetch-unavailable', () =>
 
 const Root = () => <App services={services} />;
 AppRegistry.registerComponent(appName, () => Root);
+
+catchUncaughtErrors(error => services.log.note('uncaught-error', error));

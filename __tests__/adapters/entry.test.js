@@ -1,12 +1,11 @@
 import { AppRegistry } from 'react-native';
 import { createPhone } from '../../dev/stand-ins/phone';
 import { createServices } from '../../src/application/createServices';
-import '../../index';
 
 jest.mock('../../src/application/createServices', () => ({
   createServices: jest.fn(() => ({
     lifecycle: { start: jest.fn() },
-    log: { guard() {} },
+    log: { guard() {}, note: jest.fn() },
   })),
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
@@ -29,6 +28,10 @@ jest.mock('react-native-sound', () =>
   Object.assign(jest.fn(), { setCategory() {} }),
 );
 
+// As a release build runs it.
+global.__DEV__ = false;
+require('../../index');
+
 const [phoneAdapters] = createServices.mock.lastCall;
 const standIns = createPhone({}).boot();
 
@@ -36,6 +39,15 @@ it('starts the services before any screen is mounted', () => {
   expect(
     createServices.mock.results[0].value.lifecycle.start,
   ).toHaveBeenCalledTimes(1);
+});
+
+it('hands an uncaught error to the logger and keeps running', () => {
+  const error = new Error('A tap handler failed');
+  ErrorUtils.reportFatalError(error);
+  expect(createServices.mock.results[0].value.log.note).toHaveBeenCalledWith(
+    'uncaught-error',
+    error,
+  );
 });
 
 it('registers the app under the name that the native code starts', () => {

@@ -1,3 +1,4 @@
+import { encodePacket } from '../../dev/stand-ins/packets';
 import { startMonitoring, startRig } from '../support/rig';
 
 async function startFlowing(world) {
@@ -186,4 +187,18 @@ it('does not connect on a new phone before onboarding', async () => {
   rig.phone.keyValues.clear();
   await rig.launch();
   expect(rig.status()).toBe('idle');
+});
+
+it('takes packets that it fails to handle for silence', async () => {
+  const rig = await startFlowing();
+  await rig.set({ isDetectorSilent: true });
+  jest.spyOn(rig.services.monitor, 'handlePacket').mockImplementation(() => {
+    throw new Error('A bug');
+  });
+  for (let second = 0; second < 12; second += 2) {
+    const oneOffPacket = encodePacket({ rateUSvH: 0.1 });
+    expect(() => rig.phone.world.update({ oneOffPacket })).toThrow('A bug');
+    await rig.pass(2);
+  }
+  expect(rig.status()).toBe('reconnecting');
 });

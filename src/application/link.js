@@ -46,9 +46,10 @@ export function createLink({ detector, clock, access, log, listener }) {
       return;
     }
     const isOverdue = isPacketOverdue(link, nowMs);
+    listener.onPacket(packet, { nowMs, isOverdue });
+    // Only now: if handling it throws, Live must not go on showing an old rate.
     link.heardAtMs = nowMs;
     link.troubleSinceMs = null;
-    listener.onPacket(packet, { nowMs, isOverdue });
   }
 
   function handleClose(error) {

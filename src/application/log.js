@@ -21,6 +21,7 @@ const EVENTS = new Set([
   'secrets-failed',
   'service-failed',
   'sound-failed',
+  'uncaught-error',
   'upkeep-failed',
   'vibration-failed',
 ]);

@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Message } from './Message';
 import { Screen } from './Screen';
 
-// Uncaught, an error in a screen would end the process and monitoring with it.
+// An error in rendering would otherwise end the process and monitoring with it.
 export class CrashBoundary extends Component {
   state = { hasCrashed: false };
 

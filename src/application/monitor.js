@@ -41,9 +41,9 @@ export function createMonitor({ alarm, recorder, tracker, settings }) {
     live.update({ sample, trail: extendTrail(live.get().trail, sample) });
   }
 
-  function cutOpenWindow() {
+  function cutOpenWindow(nextIntervalSec) {
     if (window !== null) {
-      advanceWindow(cutWindow(window));
+      advanceWindow(cutWindow(window, nextIntervalSec));
     }
   }
 
@@ -61,8 +61,8 @@ export function createMonitor({ alarm, recorder, tracker, settings }) {
   }
 
   settings.state.subscribe(({ storeIntervalSec }) => {
-    if (window !== null && window.intervalSec !== storeIntervalSec) {
-      advanceWindow(cutWindow(window, storeIntervalSec));
+    if (window?.intervalSec !== storeIntervalSec) {
+      cutOpenWindow(storeIntervalSec);
     }
   });
 

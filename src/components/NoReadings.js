@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { isMonitoring } from '../domain/reconnect';
-import { useServices } from '../hooks/useServices';
-import { useStore } from '../hooks/useStore';
+import { useIsMonitoring } from '../hooks/useIsMonitoring';
 import { Button } from './Button';
 import { Message } from './Message';
 import { Centred } from './Screen';
 
 export function NoReadings(message) {
   const navigation = useNavigation();
-  const isInSession = useStore(useServices().connection.state, ({ status }) =>
-    isMonitoring(status),
-  );
+  const isInSession = useIsMonitoring();
   return (
     <Centred>
       <Message {...message} />

@@ -1,7 +1,5 @@
 import { Screen } from '../../components/Screen';
-import { isMonitoring } from '../../domain/reconnect';
-import { useServices } from '../../hooks/useServices';
-import { useStore } from '../../hooks/useStore';
+import { useIsMonitoring } from '../../hooks/useIsMonitoring';
 import { AlarmNotices } from './AlarmNotices';
 import { DetectorCard } from './DetectorCard';
 import { NotConnectedCard } from './NotConnectedCard';
@@ -10,10 +8,7 @@ import { StorageNotices } from './StorageNotices';
 import { TodayCard } from './TodayCard';
 
 export function LiveScreen() {
-  const { connection } = useServices();
-  const isInSession = useStore(connection.state, ({ status }) =>
-    isMonitoring(status),
-  );
+  const isInSession = useIsMonitoring();
   return (
     <Screen title="Dosewarden">
       {isInSession ? <RateCard /> : <NotConnectedCard />}
